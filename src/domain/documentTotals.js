@@ -1,0 +1,44 @@
+import Big from 'big.js';
+import sumBy from 'lodash/sumBy';
+import {calculateTax, calculateWithholding, TAX_RATES} from './money';
+
+/** Returns `quantity` × `unitPrice` in whole yen, in decimal arithmetic. Halves round away from zero. */
+export function calculateLineTotal({quantity, unitPrice}) {
+  // `|| 0` converts -0 to 0.
+  return (
+    new Big(quantity).times(unitPrice).round(0, Big.roundHalfUp).toNumber() || 0
+  );
+}
+
+function calculateRateTotals(lines) {
+  const usedRates = TAX_RATES.filter(taxRate =>
+    lines.some(line => line.taxRate === taxRate),
+  );
+  return usedRates.map(taxRate => {
+    const subtotal = sumBy(
+      lines.filter(line => line.taxRate === taxRate),
+      calculateLineTotal,
+    );
+    return {taxRate, subtotal, tax: calculateTax(subtotal, taxRate)};
+  });
+}
+
+/** Returns the totals of `lines`. Tax is rounded down once per rate, and withholding once per document. */
+export function calculateDocumentTotals(lines) {
+  const rateTotals = calculateRateTotals(lines);
+  const subtotal = sumBy(rateTotals, 'subtotal');
+  const tax = sumBy(rateTotals, 'tax');
+  const total = subtotal + tax;
+  const withheldLines = lines.filter(line => line.isWithholdingEnabled);
+  const withholding = calculateWithholding(
+    sumBy(withheldLines, calculateLineTotal),
+  );
+  return {
+    rateTotals,
+    subtotal,
+    tax,
+    total,
+    withholding,
+    amountDue: total - withholding,
+  };
+}

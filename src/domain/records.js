@@ -1,0 +1,107 @@
+/**
+ * `collections` maps every record type to an array of records.
+ * A `batch` has the same shape and holds only the records to write.
+ */
+import mapValues from 'lodash/mapValues';
+
+/** The version of the record format in the database, in snapshots and in sync. */
+export const FORMAT_VERSION = 1;
+
+/** Parents come before their children. */
+export const RECORD_TYPES = [
+  'profile',
+  'client',
+  'project',
+  'task',
+  'document',
+  'expense',
+];
+
+/** For each child type: the type of its parent, and the field that holds the parent's id. */
+export const PARENT_REFERENCES = {
+  project: {type: 'client', field: 'clientId'},
+  task: {type: 'project', field: 'projectId'},
+  document: {type: 'project', field: 'projectId'},
+};
+
+export const PROFILE_ID = 'profile';
+
+export function createEmptyCollections() {
+  return Object.fromEntries(RECORD_TYPES.map(type => [type, []]));
+}
+
+export function isLiveRecord(record) {
+  return record.deletedAt === null;
+}
+
+export function markDeleted(record, now) {
+  return {...record, deletedAt: now};
+}
+
+/** Returns a Map of `records` keyed by id. */
+export function indexById(records) {
+  const recordsById = new Map();
+  records.forEach(record => recordsById.set(record.id, record));
+  return recordsById;
+}
+
+/** Returns a Map from id to the version in `collection`, for each of `records` that `collection` holds. */
+export function findStoredVersions(collection, records) {
+  if (records.length === 0) {
+    return new Map();
+  }
+  const ids = new Set(records.map(record => record.id));
+  return indexById(collection.filter(record => ids.has(record.id)));
+}
+
+function upsertRecords(collection, records) {
+  if (records.length === 0) {
+    return collection;
+  }
+  const pendingRecords = indexById(records);
+  const updatedCollection = collection.map(storedRecord => {
+    const record = pendingRecords.get(storedRecord.id);
+    if (!record) {
+      return storedRecord;
+    }
+    pendingRecords.delete(record.id);
+    return record;
+  });
+  return updatedCollection.concat([...pendingRecords.values()]);
+}
+
+/**
+ * Returns `collections` with `batch` applied. Stored records keep their index and new ones
+ * are appended, so that storage rewrites only the chunks that changed.
+ */
+export function applyBatch(collections, batch) {
+  return {
+    ...collections,
+    ...mapValues(batch, (records, type) =>
+      upsertRecords(collections[type], records),
+    ),
+  };
+}
+
+/**
+ * Returns `batch` with each `updatedAt` set for a user write. The value exceeds the stored
+ * version's by at least 2, so the write beats both a slow clock and a sync repair, which adds 1.
+ */
+export function assignUpdateTimes(collections, batch, now) {
+  return mapValues(batch, (records, type) => {
+    const storedVersions = findStoredVersions(collections[type], records);
+    return records.map(record => {
+      const storedRecord = storedVersions.get(record.id);
+      const updatedAt = storedRecord
+        ? Math.max(now, storedRecord.updatedAt + 2)
+        : now;
+      return {...record, updatedAt};
+    });
+  });
+}
+
+export function listRecordIds(batch) {
+  return Object.values(batch).flatMap(records =>
+    records.map(record => record.id),
+  );
+}
