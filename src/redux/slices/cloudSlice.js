@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const cloudSlice = createSlice({
+  name: 'cloud',
+  initialState: {},
+  reducers: {},
+});

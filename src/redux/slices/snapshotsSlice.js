@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const snapshotsSlice = createSlice({
+  name: 'snapshots',
+  initialState: {},
+  reducers: {},
+});

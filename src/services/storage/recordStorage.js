@@ -1,0 +1,50 @@
+import {Mutex} from 'async-mutex';
+import {
+  getDatabaseName,
+  readCurrentGeneration,
+  writeCurrentGeneration,
+} from './databaseGeneration';
+import {buildChangedRows, readState} from './databaseRows';
+
+/**
+ * Returns the storage engine. Its operations run one at a time, because AsyncStorage does not
+ * order calls. Writes are dropped until a read has succeeded, so unreadable data stays intact.
+ */
+export function createRecordStorage({databases, fileSystem}) {
+  const mutex = new Mutex();
+  let writableDatabase = null;
+  let storedState = null;
+
+  function loadState() {
+    return mutex.runExclusive(async () => {
+      const generation = await readCurrentGeneration(fileSystem);
+      const database = databases.openDatabase(getDatabaseName(generation));
+      storedState = await readState(database);
+      writableDatabase = database;
+      return storedState;
+    });
+  }
+
+  /** Commits the changed rows of `state` atomically. Rejects if the write fails. */
+  async function saveState(state) {
+    if (!writableDatabase) {
+      return;
+    }
+    await mutex.runExclusive(async () => {
+      await writableDatabase.setMany(buildChangedRows(state, storedState));
+      storedState = state;
+    });
+  }
+
+  /** Writes `state` to a new database, which the next `loadState` opens. The current database is not modified. */
+  function createNextDatabase(state) {
+    return mutex.runExclusive(async () => {
+      const generation = (await readCurrentGeneration(fileSystem)) + 1;
+      const database = databases.openDatabase(getDatabaseName(generation));
+      await database.setMany(buildChangedRows(state, null));
+      await writeCurrentGeneration(fileSystem, generation);
+    });
+  }
+
+  return {loadState, saveState, createNextDatabase};
+}
