@@ -1,0 +1,3 @@
+export function ProjectDocuments() {
+  return null;
+}

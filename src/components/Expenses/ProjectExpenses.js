@@ -1,0 +1,3 @@
+export function ProjectExpenses() {
+  return null;
+}

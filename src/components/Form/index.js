@@ -1,0 +1,13 @@
+export {AmountField} from './AmountField';
+export {DateField} from './DateField';
+export {DatePicker} from './DatePicker';
+export {FieldError, FieldFrame} from './FieldFrame';
+export {FormScreen} from './FormScreen';
+export {FormSheet} from './FormSheet';
+export {PickerButton} from './PickerButton';
+export {SegmentedField} from './SegmentedField';
+export {Select} from './Select';
+export {SelectField} from './SelectField';
+export {SwitchField} from './SwitchField';
+export {TaxRateField} from './TaxRateField';
+export {TextField} from './TextField';

@@ -1,0 +1,24 @@
+import {useContext, useId, useLayoutEffect} from 'react';
+import {Keyboard} from 'react-native';
+import {OverlayContext} from './OverlayProvider';
+
+/**
+ * Shows `children` above the app while it is mounted. `placement` is 'bottom' or 'center'.
+ * The children render under OverlayProvider, so they see the root navigator and not the screen's,
+ * and they stay mounted during the exit animation.
+ */
+export function Overlay({placement, label, onDismiss, children}) {
+  const {showLayer, closeLayer} = useContext(OverlayContext);
+  const id = useId();
+
+  useLayoutEffect(() => {
+    showLayer({id, placement, label, onDismiss, children, isClosing: false});
+  });
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => closeLayer(id);
+  }, [closeLayer, id]);
+
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecoverySettingsRow() {
+  return null;
+}
