@@ -1,0 +1,41 @@
+import {useState} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {StatusBar} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {Provider} from 'react-redux';
+import {FeedbackProvider} from '~components/Feedback/FeedbackProvider';
+import {PaletteProvider} from '~context/PaletteContext';
+import {ServicesContext} from '~context/ServicesContext';
+import {createAppStore} from '~redux/store/createAppStore';
+import {RootNavigator} from '~routes/RootNavigator';
+import {ThemedNavigationContainer} from '~routes/ThemedNavigationContainer';
+import {LaunchGate} from '~screens/launch/LaunchGate';
+import {i18n} from '~translations/i18n';
+
+/** The whole app. It reaches the device only through `services`. */
+export function App({services}) {
+  const [store] = useState(() => createAppStore(services));
+
+  return (
+    <ServicesContext value={services}>
+      <Provider store={store}>
+        <I18nextProvider i18n={i18n}>
+          <PaletteProvider>
+            <GestureHandlerRootView>
+              <services.SafeAreaProvider>
+                <StatusBar barStyle="light-content" />
+                <ThemedNavigationContainer>
+                  <FeedbackProvider>
+                    <LaunchGate>
+                      <RootNavigator />
+                    </LaunchGate>
+                  </FeedbackProvider>
+                </ThemedNavigationContainer>
+              </services.SafeAreaProvider>
+            </GestureHandlerRootView>
+          </PaletteProvider>
+        </I18nextProvider>
+      </Provider>
+    </ServicesContext>
+  );
+}

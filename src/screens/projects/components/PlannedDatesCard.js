@@ -1,0 +1,77 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AGENDA_APPEARANCE} from '~components/Agenda/agendaAppearance';
+import {AppText, Card, Columns, ToneDot, Touchable} from '~components/Common';
+import {DatePicker} from '~components/Form';
+import {MILESTONES} from '~domain/agenda';
+import {hasReachedStatus} from '~domain/projectStatus';
+import {useFormatters} from '~hooks/useFormatters';
+import {useProjectSchedule} from '~hooks/useProjectSchedule';
+import {HEIGHTS} from '~theme/metrics';
+import {PaymentDateSuggestion} from './PaymentDateSuggestion';
+
+function PlannedDate({kind, date, onChange}) {
+  const {t} = useTranslation();
+  const {formatShortDate} = useFormatters();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  return (
+    <Touchable onPress={() => setIsPickerOpen(true)} style={styles.date}>
+      <View style={styles.kind}>
+        <ToneDot tone={AGENDA_APPEARANCE[kind].tone} />
+        <AppText variant="caption" color="secondaryText">
+          {t(`agenda.kinds.${kind}`)}
+        </AppText>
+      </View>
+      <AppText weight="semibold" color={date ? 'text' : 'link'}>
+        {date ? formatShortDate(date) : t('common.notSet')}
+      </AppText>
+      {isPickerOpen && (
+        <DatePicker
+          title={t(`projects.dateLabels.${kind}`)}
+          date={date}
+          isClearable={date !== null}
+          onChange={onChange}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Touchable>
+  );
+}
+
+export function PlannedDatesCard({project}) {
+  const {moveMilestone} = useProjectSchedule();
+  const needsPaymentDate =
+    project.paymentDueDate === null && !hasReachedStatus(project, 'paid');
+
+  return (
+    <Card style={styles.card}>
+      <Columns minWidth={76} gap={6}>
+        {Object.entries(MILESTONES).map(([kind, {dateField}]) => (
+          <PlannedDate
+            key={kind}
+            kind={kind}
+            date={project[dateField]}
+            onChange={date => moveMilestone(project, kind, date)}
+          />
+        ))}
+      </Columns>
+      {needsPaymentDate && (
+        <PaymentDateSuggestion
+          project={{
+            ...project,
+            invoiceDate: project.invoiceDate ?? project.invoicedAt,
+          }}
+          onAccept={date => moveMilestone(project, 'payment', date)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: 8, paddingVertical: 12},
+  date: {justifyContent: 'center', minHeight: HEIGHTS.touchTarget},
+  kind: {flexDirection: 'row', alignItems: 'center', gap: 4},
+});
