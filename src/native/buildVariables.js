@@ -1,0 +1,1 @@
+export {default as buildVariables} from 'react-native-config';

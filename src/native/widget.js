@@ -1,0 +1,8 @@
+import {NativeModules} from 'react-native';
+
+export const widget = {
+  /** Resolves to the JSON text of the file shared with the widgets, or null if there is none. */
+  readWidgetFile: () => NativeModules.ShimebiWidget.readWidgetFile(),
+  /** Replaces the shared file atomically and asks the system to reload the widgets. */
+  writeWidgetFile: json => NativeModules.ShimebiWidget.writeWidgetFile(json),
+};
