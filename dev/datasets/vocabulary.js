@@ -1,0 +1,118 @@
+/** Invented names for the datasets, in both languages. */
+export const VOCABULARY = {
+  en: {
+    profile: {
+      businessName: 'Studio Sora',
+      ownerName: 'Haruka Mori',
+      address: '3-12-5 Sakuradai, Nerima-ku\nTokyo 176-0002',
+      bankDetails: 'Sakura Bank, Nerima Branch\nOrdinary 1234567\nMori Haruka',
+      registrationNumber: 'T1234567890123',
+    },
+    clientNames: ['Aoba Design', 'Kumo Media', 'Minato Foods', 'Kissa Hinata'],
+    contactNames: ['Yui Tanaka', 'Ken Sato', 'Mai Suzuki', 'Hiroshi Ito'],
+    addresses: [
+      '2-8-1 Aobadai, Meguro-ku, Tokyo',
+      '1-4-9 Kanda, Chiyoda-ku, Tokyo',
+      '5-2 Kaigandori, Naka-ku, Yokohama',
+      '3-6-2 Koenji, Suginami-ku, Tokyo',
+    ],
+    activeTitles: [
+      'Brand site redesign',
+      'Interview articles',
+      'Spring catalogue',
+      'Menu photography',
+    ],
+    pastTitles: [
+      [
+        'Recruiting page',
+        'Logo touch-up',
+        'Campaign landing page',
+        'Icon set',
+        'Company brochure',
+      ],
+      [
+        'Monthly column',
+        'Feature article',
+        'Newsletter design',
+        'Event report',
+      ],
+      ['Package photography', 'Recipe cards', 'Summer gift leaflet'],
+      ['Shop card', 'Seasonal poster'],
+    ],
+    taskTitles: [
+      'Wireframes',
+      'Final design',
+      'Hand over files',
+      'Send first draft',
+      'Export print data',
+      'Kick-off meeting',
+    ],
+    expenseMemos: {
+      transport: 'Train to the shoot',
+      supplies: 'Backdrop paper',
+      outsourcing: 'Icon illustrations',
+      software: 'Design tools',
+      communication: 'Mobile plan',
+      other: 'Stock photos',
+    },
+    projectNotes:
+      'Two rounds of changes are included. Photos come from the client.',
+  },
+  ja: {
+    profile: {
+      businessName: 'スタジオそら',
+      ownerName: '森 はるか',
+      address: '〒176-0002\n東京都練馬区桜台3-12-5',
+      bankDetails: 'さくら銀行 練馬支店\n普通 1234567\nモリ ハルカ',
+      registrationNumber: 'T1234567890123',
+    },
+    clientNames: [
+      '株式会社青葉デザイン',
+      'クモメディア合同会社',
+      'みなと食品株式会社',
+      '喫茶ひなた',
+    ],
+    contactNames: ['田中 結衣', '佐藤 健', '鈴木 麻衣', '伊藤 浩'],
+    addresses: [
+      '東京都目黒区青葉台2-8-1',
+      '東京都千代田区神田1-4-9',
+      '横浜市中区海岸通5-2',
+      '東京都杉並区高円寺3-6-2',
+    ],
+    activeTitles: [
+      'ブランドサイト改修',
+      'インタビュー記事',
+      '春のカタログ',
+      'メニュー撮影',
+    ],
+    pastTitles: [
+      [
+        '採用ページ制作',
+        'ロゴの調整',
+        'キャンペーンLP',
+        'アイコン制作',
+        '会社案内パンフレット',
+      ],
+      ['月刊コラム', '特集記事', 'メルマガデザイン', 'イベントレポート'],
+      ['パッケージ撮影', 'レシピカード', 'お中元チラシ'],
+      ['ショップカード', '季節のポスター'],
+    ],
+    taskTitles: [
+      'ワイヤーフレーム',
+      'デザイン確定',
+      'データを渡す',
+      '初稿を送る',
+      '入稿データを書き出す',
+      '打ち合わせ',
+    ],
+    expenseMemos: {
+      transport: '撮影現場までの電車代',
+      supplies: '背景紙',
+      outsourcing: 'アイコンのイラスト',
+      software: 'デザインツール',
+      communication: '携帯電話料金',
+      other: '写真素材',
+    },
+    projectNotes: '修正は2回まで。写真は先方から支給。',
+  },
+};

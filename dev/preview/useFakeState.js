@@ -1,0 +1,5 @@
+import {useSyncExternalStore} from 'react';
+
+export function useFakeState(state) {
+  return useSyncExternalStore(state.subscribe, state.getValue);
+}
