@@ -1,4 +1,6 @@
 import {createAction} from '@reduxjs/toolkit';
+import groupBy from 'lodash/groupBy';
+import {listAcknowledgedIds, mergeCollections} from '~domain/merge';
 import {
   applyBatch,
   assignUpdateTimes,
@@ -19,6 +21,15 @@ export const purgeTombstones = createAction('records/purgeTombstones', () => ({
 /** Replaces all records with the payload's collections, keeping their timestamps, and restarts sync. */
 export const replaceRecords = createAction('records/replaceRecords');
 
+/** Records that the server answered a push of `{userId, envelopes}` with 200. */
+export const acknowledgePush = createAction('records/acknowledgePush');
+
+/** Applies a complete pull, `{batch, cursor, placeholderNames}`, keeping the remote timestamps. */
+export const mergeRemoteRecords = createAction('records/mergeRemoteRecords');
+
+/** Makes the next sync exchange every record with the user whose id is the payload, or with any user if it is null. */
+export const restartSync = createAction('records/restartSync');
+
 /** Returns the slice state of a phone that holds `collections` and has never synced. */
 export function createRecordsState(collections) {
   return {
@@ -34,6 +45,13 @@ function addDirtyIds(dirtyIds, ids) {
   const newIds = new Set(ids);
   dirtyIds.forEach(id => newIds.delete(id));
   return newIds.size === 0 ? dirtyIds : dirtyIds.concat([...newIds]);
+}
+
+/** Returns `dirtyIds` without `ids`, or the same array if it has none of them. */
+function removeDirtyIds(dirtyIds, ids) {
+  const removedIds = new Set(ids);
+  const remainingIds = dirtyIds.filter(id => !removedIds.has(id));
+  return remainingIds.length === dirtyIds.length ? dirtyIds : remainingIds;
 }
 
 const initialState = createRecordsState(createEmptyCollections());
@@ -62,6 +80,35 @@ export function recordsReducer(state = initialState, {type, payload}) {
     }
     case replaceRecords.type:
       return {...createRecordsState(payload), userId: state.userId};
+    case acknowledgePush.type: {
+      const acknowledgedIds = listAcknowledgedIds(
+        state.collections,
+        groupBy(payload.envelopes, 'type'),
+      );
+      return {
+        ...state,
+        dirtyIds: removeDirtyIds(state.dirtyIds, acknowledgedIds),
+        userId: payload.userId,
+      };
+    }
+    case mergeRemoteRecords.type: {
+      const {collections, acceptedIds, repairedIds} = mergeCollections(
+        state.collections,
+        payload.batch,
+        payload.placeholderNames,
+      );
+      return {
+        ...state,
+        collections,
+        dirtyIds: addDirtyIds(
+          removeDirtyIds(state.dirtyIds, acceptedIds),
+          repairedIds,
+        ),
+        cursor: payload.cursor,
+      };
+    }
+    case restartSync.type:
+      return {...createRecordsState(state.collections), userId: payload};
     default:
       return state;
   }
