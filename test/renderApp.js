@@ -19,9 +19,9 @@ export async function renderApp(options = {}) {
   render(
     <App
       services={{
-        ...services,
         SafeAreaProvider: FakeSafeAreaProvider,
         SystemDateTimePicker: FakeDateTimePicker,
+        ...services,
       }}
     />,
   );
