@@ -50,6 +50,7 @@ module.exports = {
   projects: [
     createLogicProject('logic', 'Asia/Tokyo', [
       '<rootDir>/src/{config,domain,redux,services,theme,translations}/**/*.test.js',
+      '<rootDir>/scripts/**/*.test.js',
       '<rootDir>/dev/{datasets,fakes}/**/*.test.js',
     ]),
     createLogicProject('los-angeles', 'America/Los_Angeles', [

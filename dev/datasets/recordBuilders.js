@@ -85,6 +85,7 @@ export function buildDocument({
     projectId: 'project-1',
     type: 'invoice',
     number: 'I-2027-001',
+    subject: '',
     status,
     language: 'ja',
     issueDate: '2027-01-10',

@@ -48,6 +48,7 @@ export function buildIssuedInvoices({projects, clients, profile, language}) {
       projectId: project.id,
       number: `I-${year}-${String(sequencesByYear[year]).padStart(3, '0')}`,
       status: project.paidAt ? 'paid' : 'sent',
+      subject: title,
       language,
       issueDate: project.invoicedAt,
       dueDate: project.paymentDueDate,

@@ -9,6 +9,7 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import {LISTENERS} from '~redux/listeners';
 import {cloudSlice} from '~redux/slices/cloudSlice';
 import {entitlementSlice} from '~redux/slices/entitlementSlice';
+import {expensesSlice} from '~redux/slices/expensesSlice';
 import {lifecycleSlice, setDeviceLanguage} from '~redux/slices/lifecycleSlice';
 import {recordsReducer} from '~redux/slices/recordsSlice';
 import {remindersSlice} from '~redux/slices/remindersSlice';
@@ -29,6 +30,7 @@ const rootReducer = combineSlices(
   lifecycleSlice,
   storageSlice,
   snapshotsSlice,
+  expensesSlice,
   remindersSlice,
   cloudSlice,
 );

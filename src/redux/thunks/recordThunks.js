@@ -6,6 +6,7 @@ import {buildUndoBatch, buildUndoPatches} from '~domain/undo';
 import {selectCollections} from '~redux/selectors/recordSelectors';
 import {selectIsPro} from '~redux/slices/entitlementSlice';
 import {saveRecords} from '~redux/slices/recordsSlice';
+import {getPlaceholderNames} from '~translations/placeholderNames';
 
 // An invalid record would make every later snapshot fail validation, so it must never be stored.
 function parseBatch(batch) {
@@ -21,7 +22,11 @@ function parseBatch(batch) {
 export function commitRecords(editedRecords) {
   return (dispatch, getState) => {
     const collections = selectCollections(getState());
-    const batch = addDeletedAncestors(collections, editedRecords);
+    const batch = addDeletedAncestors(
+      collections,
+      editedRecords,
+      getPlaceholderNames(),
+    );
     const exceededLimit = selectIsPro(getState())
       ? null
       : findExceededLimit(collections, batch);
@@ -41,6 +46,10 @@ export function undoCommit(undoPatches) {
   return (dispatch, getState) => {
     const collections = selectCollections(getState());
     const batch = buildUndoBatch(collections, undoPatches);
-    dispatch(saveRecords(addDeletedAncestors(collections, batch)));
+    dispatch(
+      saveRecords(
+        addDeletedAncestors(collections, batch, getPlaceholderNames()),
+      ),
+    );
   };
 }

@@ -9,11 +9,11 @@ import {
   TaxRateField,
   TextField,
 } from '~components/Form';
+import {PaymentDateSuggestion} from '~components/Projects/PaymentDateSuggestion';
 import {useFeedback} from '~context/FeedbackContext';
 import {useProjectForm} from '~hooks/useProjectForm';
 import {AmountPreview} from './components/AmountPreview';
 import {ClientField} from './components/ClientField';
-import {PaymentDateSuggestion} from './components/PaymentDateSuggestion';
 
 const SCHEDULE_FIELDS = [
   'clientId',

@@ -4,12 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import {AGENDA_APPEARANCE} from '~components/Agenda/agendaAppearance';
 import {AppText, Card, Columns, ToneDot, Touchable} from '~components/Common';
 import {DatePicker} from '~components/Form';
+import {PaymentDateSuggestion} from '~components/Projects/PaymentDateSuggestion';
 import {MILESTONES} from '~domain/agenda';
 import {hasReachedStatus} from '~domain/projectStatus';
 import {useFormatters} from '~hooks/useFormatters';
 import {useProjectSchedule} from '~hooks/useProjectSchedule';
 import {HEIGHTS} from '~theme/metrics';
-import {PaymentDateSuggestion} from './PaymentDateSuggestion';
 
 function PlannedDate({kind, date, onChange}) {
   const {t} = useTranslation();
