@@ -15,6 +15,7 @@ const DATE_PATTERNS = {
   weekdayShort: {en: 'EEE d MMM', ja: 'M月d日（E）'},
   weekdayAndDay: {en: 'EEE d', ja: 'd日（E）'},
   monthAndYear: {en: 'MMMM yyyy', ja: 'yyyy年M月'},
+  monthShortAndYear: {en: 'MMM yyyy', ja: 'yyyy年M月'},
   month: {en: 'MMMM', ja: 'M月'},
   monthShort: {en: 'MMM', ja: 'M月'},
   weekday: {en: 'EEE', ja: 'E'},

@@ -20,8 +20,41 @@ function isLongTitle(title) {
   return title.length + wideCharacterCount > MAX_LARGE_TITLE_COLUMNS;
 }
 
-/** The navy header. `leading` is 'back' or 'close'; `actions` end the title row; `children` follow it. */
-export function ScreenHeader({title, subtitle, leading, actions, children}) {
+function Titles({title, subtitle, isCompact}) {
+  return (
+    <>
+      {' '}
+      <AppText
+        variant={isCompact ? 'section' : 'title'}
+        color="headerText"
+        role="heading"
+        numberOfLines={2}>
+        {title}
+      </AppText>
+      {Boolean(subtitle) && (
+        <AppText
+          variant="caption"
+          color="headerSecondaryText"
+          numberOfLines={2}>
+          {subtitle}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+/**
+ * The navy header. `leading` is 'back' or 'close', `actions` end the title row, and `children` follow it.
+ * `heading` is an element that replaces `title` and `subtitle`.
+ */
+export function ScreenHeader({
+  title,
+  subtitle,
+  heading,
+  leading,
+  actions,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -41,20 +74,12 @@ export function ScreenHeader({title, subtitle, leading, actions, children}) {
             />
           )}
           <View style={styles.titles}>
-            <AppText
-              variant={actions && isLongTitle(title) ? 'section' : 'title'}
-              color="headerText"
-              role="heading"
-              numberOfLines={2}>
-              {title}
-            </AppText>
-            {Boolean(subtitle) && (
-              <AppText
-                variant="caption"
-                color="headerSecondaryText"
-                numberOfLines={2}>
-                {subtitle}
-              </AppText>
+            {heading ?? (
+              <Titles
+                title={title}
+                subtitle={subtitle}
+                isCompact={Boolean(actions) && isLongTitle(title)}
+              />
             )}
           </View>
           {actions}
