@@ -4,6 +4,9 @@ const which = require('which');
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8091';
 const PREVIEW_ORIGIN = `http://127.0.0.1:${PREVIEW_PORT}`;
 
+// Specs read API_PORT and pass it to the preview as `apiPort`.
+process.env.API_PORT ??= '8797';
+
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
@@ -63,6 +66,13 @@ module.exports = defineConfig({
       url: `${PREVIEW_ORIGIN}/dev/preview.bundle?platform=web`,
       reuseExistingServer: true,
       timeout: 600000,
+    },
+    {
+      command: 'node dev/server/main.js',
+      // An empty DATABASE_URL keeps the data of browser tests out of the developer's database.
+      env: {DATABASE_URL: ''},
+      url: `http://127.0.0.1:${process.env.API_PORT}/health`,
+      reuseExistingServer: true,
     },
   ],
 });
