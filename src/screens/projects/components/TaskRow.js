@@ -1,15 +1,12 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
-import {useReorderableDrag} from 'react-native-reorderable-list';
+import {View} from 'react-native';
 import {DueDateLabel} from '~components/Agenda/DueDateLabel';
 import {AppText, CheckButton, Touchable} from '~components/Common';
-import {createStylesHook, usePalette} from '~context/PaletteContext';
+import {DragHandle} from '~components/Reorder/DragHandle';
+import {useMoveActions} from '~components/Reorder/useMoveActions';
+import {createStylesHook} from '~context/PaletteContext';
 import {useTaskActions} from '~hooks/useTasks';
 import {SPACING} from '~theme/metrics';
-
-export const DRAG_HANDLE_WIDTH = 48;
 
 export const TaskRow = memo(function TaskRowView({
   task,
@@ -18,23 +15,14 @@ export const TaskRow = memo(function TaskRowView({
   onEdit,
 }) {
   const styles = useStyles();
-  const palette = usePalette();
-  const {t} = useTranslation();
   const {moveTask, updateTask} = useTaskActions();
-  const startDrag = useReorderableDrag();
 
-  const screenReaderActions = [
-    index > 0 && {name: 'moveUp', label: t('tasks.moveUp')},
-    !isLast && {name: 'moveDown', label: t('tasks.moveDown')},
-  ].filter(Boolean);
-
-  function handleScreenReaderAction({nativeEvent}) {
-    moveTask(
-      task.projectId,
-      index,
-      nativeEvent.actionName === 'moveUp' ? index - 1 : index + 1,
-    );
-  }
+  const moveActions = useMoveActions({
+    index,
+    isLast,
+    onMove: (fromIndex, toIndex) =>
+      moveTask(task.projectId, fromIndex, toIndex),
+  });
 
   return (
     <View style={styles.row}>
@@ -45,8 +33,7 @@ export const TaskRow = memo(function TaskRowView({
         onPress={() => updateTask(task, {done: !task.done})}
       />
       <Touchable
-        accessibilityActions={screenReaderActions}
-        onAccessibilityAction={handleScreenReaderAction}
+        {...moveActions}
         onPress={() => onEdit(task)}
         style={styles.content}>
         <AppText
@@ -58,14 +45,7 @@ export const TaskRow = memo(function TaskRowView({
           <DueDateLabel date={task.dueDate} />
         )}
       </Touchable>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        testID="task-drag-handle"
-        onPressIn={startDrag}
-        style={styles.handle}>
-        <GripVertical size={18} color={palette.secondaryText} />
-      </Pressable>
+      <DragHandle testID="task-drag-handle" />
     </View>
   );
 });
@@ -95,10 +75,4 @@ const useStyles = createStylesHook(palette => ({
   },
   title: {flex: 1},
   doneTitle: {textDecorationLine: 'line-through'},
-  handle: {
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: DRAG_HANDLE_WIDTH,
-  },
 }));

@@ -1,12 +1,12 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Gesture} from 'react-native-gesture-handler';
 import {NestedReorderableList} from 'react-native-reorderable-list';
 import {AGENDA_APPEARANCE} from '~components/Agenda/agendaAppearance';
 import {Card, ListRow, RowCard, SectionHeading} from '~components/Common';
+import {useDragHandleGesture} from '~components/Reorder/DragHandle';
 import {useProjectTasks, useTaskActions} from '~hooks/useTasks';
-import {DRAG_HANDLE_WIDTH, TaskRow} from './TaskRow';
+import {TaskRow} from './TaskRow';
 import {TaskSheet} from './TaskSheet';
 
 export function TaskSection({projectId}) {
@@ -16,11 +16,7 @@ export function TaskSection({projectId}) {
   // null while the sheet is closed; `task` is undefined for a new task.
   const [sheet, setSheet] = useState(null);
   const openTaskSheet = useCallback(task => setSheet({task}), []);
-  // Only the handles start a drag, so that scrolling and the back swipe work on the rest of a row.
-  const panGesture = useMemo(
-    () => Gesture.Pan().hitSlop({right: 0, width: DRAG_HANDLE_WIDTH}),
-    [],
-  );
+  const panGesture = useDragHandleGesture();
 
   const hasTasks = tasks.length > 0;
   const doneCount = tasks.filter(task => task.done).length;
