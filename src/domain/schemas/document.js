@@ -51,7 +51,7 @@ const lineFields = {
 
 const editableFields = {
   number: createRequiredTextSchema(30),
-  subject: createTextSchema(80).optional(),
+  subject: createTextSchema(80),
   language: z.enum(DOCUMENT_LANGUAGES),
   issueDate: dateSchema,
   dueDate: dateSchema.nullable(),
