@@ -1,6 +1,6 @@
 import {sha256} from '@noble/hashes/sha2';
 import {bytesToHex} from '@noble/hashes/utils';
-import {fromByteArray, toByteArray, byteLength} from 'base64-js';
+import {fromByteArray, toByteArray} from 'base64-js';
 import {encodeJsonAsBase64} from '~native/encodeJsonAsBase64';
 import {createObservableState} from './observableState';
 
@@ -16,7 +16,7 @@ function getParentDirectory(path) {
 }
 
 /**
- * Stands in for react-native-fs with iOS's stricter behaviour. Files are stored as base64.
+ * Stands in for react-native-fs with iOS's stricter behaviour. A file is stored as a string of one character per byte.
  * `containerPath` is the app container, which iOS moves between builds without moving its content.
  */
 export function createFakeFileSystem(disk, containerPath = '/container') {
@@ -37,7 +37,7 @@ export function createFakeFileSystem(disk, containerPath = '/container') {
     return (await readEntry(path)) !== undefined;
   }
 
-  async function readBase64(path) {
+  async function readContent(path) {
     const entry = await readEntry(path);
     if (typeof entry !== 'string') {
       throw createFileError('ENOENT', `no such file, open '${path}'`);
@@ -45,22 +45,35 @@ export function createFakeFileSystem(disk, containerPath = '/container') {
     return entry;
   }
 
+  async function readBase64(path) {
+    return btoa(await readContent(path));
+  }
+
   async function readBytes(path) {
     return toByteArray(await readBase64(path));
   }
 
-  /** On a full disk, half of the content is left behind. iOS reports every write failure as ENOENT. */
-  async function writeBase64(path, base64) {
+  /** Stores `content` after `prefix`. On a full disk, half of `content` is left behind. iOS reports every write failure as ENOENT. */
+  async function writeContent(path, content, prefix = '') {
     if (!(await hasFile(getParentDirectory(path)))) {
       throw createFileError('ENOENT', `no such directory, open '${path}'`);
     }
     if (state.getValue().isDiskFull) {
       await disk.setMany([
-        [getDiskKey(path), base64.slice(0, Math.floor(base64.length / 8) * 4)],
+        [getDiskKey(path), prefix + content.slice(0, content.length / 2)],
       ]);
       throw createFileError('ENOENT', `no such file, open '${path}'`);
     }
-    await disk.setMany([[getDiskKey(path), base64]]);
+    await disk.setMany([[getDiskKey(path), prefix + content]]);
+  }
+
+  async function writeBase64(path, base64) {
+    await writeContent(path, atob(base64));
+  }
+
+  async function appendJson(path, json) {
+    const content = atob(encodeJsonAsBase64(json));
+    await writeContent(path, content, await readEntry(path));
   }
 
   async function checkPathIsUnused(path) {
@@ -71,19 +84,19 @@ export function createFakeFileSystem(disk, containerPath = '/container') {
 
   async function copyFile(sourcePath, destinationPath) {
     await checkPathIsUnused(destinationPath);
-    await writeBase64(destinationPath, await readBase64(sourcePath));
+    await writeContent(destinationPath, await readContent(sourcePath));
   }
 
   async function moveFile(sourcePath, destinationPath) {
     await checkPathIsUnused(destinationPath);
     await disk.setMany([
-      [getDiskKey(destinationPath), await readBase64(sourcePath)],
+      [getDiskKey(destinationPath), await readContent(sourcePath)],
     ]);
     await disk.deleteMany([getDiskKey(sourcePath)]);
   }
 
   async function removeFile(path) {
-    await readBase64(path);
+    await readContent(path);
     await disk.deleteMany([getDiskKey(path)]);
   }
 
@@ -97,7 +110,7 @@ export function createFakeFileSystem(disk, containerPath = '/container') {
       typeof entries[index] === 'string'
         ? {
             name: key.slice(directoryKey.length + 1),
-            sizeBytes: byteLength(entries[index]),
+            sizeBytes: entries[index].length,
           }
         : [],
     );
@@ -113,7 +126,8 @@ export function createFakeFileSystem(disk, containerPath = '/container') {
     writeText: (path, text) =>
       writeBase64(path, fromByteArray(new TextEncoder().encode(text))),
     writeJson: (path, json) => writeBase64(path, encodeJsonAsBase64(json)),
-    readJson: async path => atob(await readBase64(path)),
+    appendJson,
+    readJson: readContent,
     writeBase64,
     readBase64,
     copyFile,

@@ -24,6 +24,8 @@ export const fileSystem = {
   writeText: (path, text) => RNFS.writeFile(path, text, 'utf8'),
   writeJson: (path, json) =>
     RNFS.writeFile(path, encodeJsonAsBase64(json), 'base64'),
+  appendJson: (path, json) =>
+    RNFS.appendFile(path, encodeJsonAsBase64(json), 'base64'),
   readJson: async path => atob(await RNFS.readFile(path, 'base64')),
   writeBase64: (path, base64) => RNFS.writeFile(path, base64, 'base64'),
   copyFile: (sourcePath, destinationPath) =>

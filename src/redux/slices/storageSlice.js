@@ -25,10 +25,12 @@ export const storageSlice = createSlice({
   },
   selectors: {
     selectStorageStatus: state => state.status,
+    selectNeedsRecovery: state =>
+      state.status === 'unreadable' || state.status === 'missing',
     selectHasWriteError: state => state.hasWriteError,
   },
 });
 
 export const {setHasWriteError} = storageSlice.actions;
-export const {selectStorageStatus, selectHasWriteError} =
+export const {selectStorageStatus, selectNeedsRecovery, selectHasWriteError} =
   storageSlice.selectors;

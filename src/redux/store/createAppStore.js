@@ -37,11 +37,17 @@ const rootReducer = combineSlices(
 
 /**
  * Returns the Redux store and starts reading the database. Thunks and listeners receive `services`,
- * `recordStorage`, and `dataMutex`, which keeps snapshots, restores, syncs and file cleanup from overlapping.
+ * `recordStorage` and two mutexes. `dataMutex` keeps snapshots, restores, syncs and file cleanup from
+ * overlapping. `snapshotMutex` guards only the snapshot files, so listing them never waits for the network.
  */
 export function createAppStore(services) {
   const recordStorage = createRecordStorage(services);
-  const extra = {...services, recordStorage, dataMutex: new Mutex()};
+  const extra = {
+    ...services,
+    recordStorage,
+    dataMutex: new Mutex(),
+    snapshotMutex: new Mutex(),
+  };
 
   const listenerMiddleware = createListenerMiddleware({extra});
   LISTENERS.forEach(listener => listenerMiddleware.startListening(listener));

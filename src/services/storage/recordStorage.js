@@ -1,10 +1,23 @@
 import {Mutex} from 'async-mutex';
+import {listSnapshotFiles} from '~services/snapshots/snapshotDirectory';
 import {
   getDatabaseName,
   readCurrentGeneration,
   writeCurrentGeneration,
 } from './databaseGeneration';
 import {buildChangedRows, readState} from './databaseRows';
+import {StorageReadError} from './StorageReadError';
+
+// An iPhone restored from a device backup has its snapshot files and no database.
+async function checkIsFirstLaunch(fileSystem) {
+  const snapshotCount = (await listSnapshotFiles(fileSystem)).length;
+  if (snapshotCount > 0) {
+    throw new StorageReadError(
+      'missing',
+      `The database is empty, but ${snapshotCount} snapshots exist`,
+    );
+  }
+}
 
 /**
  * Returns the storage engine. Its operations run one at a time, because AsyncStorage does not
@@ -20,6 +33,9 @@ export function createRecordStorage({databases, fileSystem}) {
       const generation = await readCurrentGeneration(fileSystem);
       const database = databases.openDatabase(getDatabaseName(generation));
       storedState = await readState(database);
+      if (storedState === null) {
+        await checkIsFirstLaunch(fileSystem);
+      }
       writableDatabase = database;
       return storedState;
     });
