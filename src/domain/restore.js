@@ -1,11 +1,13 @@
 import isEqual from 'lodash/isEqual';
 import {
+  applyBatch,
   createEmptyCollections,
   indexById,
   isLiveRecord,
   markDeleted,
   RECORD_TYPES,
 } from './records';
+import {countLiveRecords} from './snapshots';
 
 const TIMESTAMP_FIELDS = ['createdAt', 'updatedAt'];
 
@@ -26,7 +28,7 @@ function listChangedFields(currentRecord, restoredRecord) {
  * Returns what restoring `restored` over `current` does to the live records: `{added, changed, removed}`.
  * Each entry is `{type, record}`. A changed one also has `currentRecord` and `changedFields`.
  */
-export function diffCollections(current, restored) {
+function diffCollections(current, restored) {
   const diff = {added: [], changed: [], removed: []};
   for (const type of RECORD_TYPES) {
     const unmatchedRecords = indexById(current[type].filter(isLiveRecord));
@@ -47,13 +49,55 @@ export function diffCollections(current, restored) {
   return diff;
 }
 
+function isIssuedDocument(document) {
+  return document.status !== 'draft';
+}
+
+/** Returns what the user confirms before `restored` replaces `current`. */
+export function buildRestorePreview(current, restored) {
+  const diff = diffCollections(current, restored);
+  const issuedEntries = [...diff.changed, ...diff.removed].filter(
+    ({type, record, currentRecord = record}) =>
+      type === 'document' && isIssuedDocument(currentRecord),
+  );
+  return {
+    diff,
+    hasChanges: Object.values(diff).some(entries => entries.length > 0),
+    issuedDocumentCount: issuedEntries.length,
+    recordCounts: countLiveRecords(restored),
+  };
+}
+
+/**
+ * Returns a tombstone for each issued or deleted document in `documents` whose number no document in
+ * `remainingDocuments` has. Numbering counts tombstones, so such a number is never assigned again.
+ */
+function reserveDocumentNumbers(
+  documents,
+  remainingDocuments,
+  {now, createId},
+) {
+  const remainingNumbers = new Set(
+    remainingDocuments.map(({number}) => number),
+  );
+  return documents
+    .filter(({number}) => !remainingNumbers.has(number))
+    .filter(document => !isLiveRecord(document) || isIssuedDocument(document))
+    .map(document => ({...markDeleted(document, now), id: createId()}));
+}
+
 /** Returns the batch of user writes that gives `current` the live records of `restored`. */
-export function buildRestoreBatch(current, restored, now) {
+export function buildRestoreBatch(current, restored, {now, createId}) {
   const {added, changed, removed} = diffCollections(current, restored);
   const batch = createEmptyCollections();
   [...added, ...changed].forEach(({type, record}) => batch[type].push(record));
   removed.forEach(({type, record}) =>
     batch[type].push(markDeleted(record, now)),
   );
-  return batch;
+  const reservations = reserveDocumentNumbers(
+    [...current.document, ...restored.document],
+    applyBatch(current, {document: batch.document}).document,
+    {now, createId},
+  );
+  return {...batch, document: [...batch.document, ...reservations]};
 }

@@ -7,6 +7,7 @@ import {
   saveRecords,
 } from '~redux/slices/recordsSlice';
 import {selectStorageStatus} from '~redux/slices/storageSlice';
+import {createId} from '~services/createRecord';
 import {classifyError, SnapshotError} from '~services/snapshots/SnapshotError';
 import {takeSnapshot} from './snapshotThunks';
 import {
@@ -28,6 +29,12 @@ function checkRecordsUnchanged(state, expectedCollections) {
       'The stored records differ from expectedCollections',
     );
   }
+}
+
+function createSaveAction(current, restored) {
+  return saveRecords(
+    buildRestoreBatch(current, restored, {now: Date.now(), createId}),
+  );
 }
 
 /**
@@ -57,17 +64,6 @@ function commitAction(action, expectedCollections) {
   };
 }
 
-function restoreIntoNewDatabase({collections}) {
-  return async (dispatch, getState, {fileSystem}) => {
-    try {
-      await dispatch(startNewDatabase(collections));
-      return null;
-    } catch (error) {
-      throw await classifyError(fileSystem, error, 'writeFailed');
-    }
-  };
-}
-
 function restoreIntoOpenDatabase({metadata, collections}, previousCollections) {
   return (dispatch, getState, {dataMutex}) =>
     dataMutex.runExclusive(async () => {
@@ -78,9 +74,7 @@ function restoreIntoOpenDatabase({metadata, collections}, previousCollections) {
       // An empty store keeps the snapshot's timestamps, so an old backup on a new phone loses to newer cloud data.
       const action = isEmptyStore(previousCollections)
         ? replaceRecords(collections)
-        : saveRecords(
-            buildRestoreBatch(previousCollections, collections, Date.now()),
-          );
+        : createSaveAction(previousCollections, collections);
       const restoredCollections = await dispatch(
         commitAction(action, previousCollections),
       );
@@ -93,12 +87,15 @@ function restoreIntoOpenDatabase({metadata, collections}, previousCollections) {
  * `undoRestore`, or to null if the stored data could not be opened. Rejects with a SnapshotError, having changed no record.
  */
 export function restoreSnapshot(snapshot) {
-  return (dispatch, getState) =>
-    dispatch(
-      selectStorageStatus(getState()) === 'ready'
-        ? restoreIntoOpenDatabase(snapshot, selectCollections(getState()))
-        : restoreIntoNewDatabase(snapshot),
+  return async (dispatch, getState) => {
+    if (selectStorageStatus(getState()) !== 'ready') {
+      await dispatch(startNewDatabase(snapshot.collections));
+      return null;
+    }
+    return dispatch(
+      restoreIntoOpenDatabase(snapshot, selectCollections(getState())),
     );
+  };
 }
 
 /** Brings back the records that a restore replaced. Anything edited since is snapshotted first. Rejects like `restoreSnapshot`. */
@@ -112,9 +109,7 @@ export function undoRestore({previousCollections, restoredCollections}) {
       // Tombstones for a store that was empty would sync, and delete the records on the user's other phones.
       const action = isEmptyStore(previousCollections)
         ? replaceRecords(previousCollections)
-        : saveRecords(
-            buildRestoreBatch(collections, previousCollections, Date.now()),
-          );
+        : createSaveAction(collections, previousCollections);
       await dispatch(commitAction(action, collections));
     });
 }

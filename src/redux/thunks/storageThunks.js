@@ -4,8 +4,10 @@ import {createRecordsState} from '~redux/slices/recordsSlice';
 import {
   selectHasWriteError,
   selectNeedsRecovery,
+  selectStorageStatus,
   setHasWriteError,
 } from '~redux/slices/storageSlice';
+import {classifyError, SnapshotError} from '~services/snapshots/SnapshotError';
 
 export const PERSIST_KEY = 'root';
 export const PERSISTED_SLICES = ['records', 'settings', 'entitlement'];
@@ -28,40 +30,43 @@ export function persistState() {
   };
 }
 
-function rehydrateStore() {
-  return async (dispatch, getState, {recordStorage}) => {
-    try {
-      const payload = await recordStorage.loadState();
-      dispatch({type: REHYDRATE, key: PERSIST_KEY, payload});
-    } catch (error) {
-      dispatch({type: REHYDRATE, key: PERSIST_KEY, err: error});
-    }
-  };
-}
-
-/** Reads the database again after a failed launch. Does nothing once the data is open. */
+/** Reads the database again after a failed launch. Resolves to whether the data is open. */
 export function reloadStoredState() {
-  return (dispatch, getState, {dataMutex}) =>
+  return (dispatch, getState, {dataMutex, recordStorage}) =>
     dataMutex.runExclusive(async () => {
       if (selectNeedsRecovery(getState())) {
-        await dispatch(rehydrateStore());
+        try {
+          const payload = await recordStorage.loadState();
+          dispatch({type: REHYDRATE, key: PERSIST_KEY, payload});
+        } catch (error) {
+          dispatch({type: REHYDRATE, key: PERSIST_KEY, err: error});
+        }
       }
+      return selectStorageStatus(getState()) === 'ready';
     });
 }
 
 /**
  * After a failed launch, writes `collections` to a new database and opens it. The unreadable
- * database is not modified. Rejects if the write fails, and does nothing once the data is open.
+ * database is not modified. Rejects with a SnapshotError.
  */
 export function startNewDatabase(collections) {
-  return (dispatch, getState, {dataMutex, recordStorage}) =>
+  return (dispatch, getState, {dataMutex, fileSystem, recordStorage}) =>
     dataMutex.runExclusive(async () => {
-      if (selectNeedsRecovery(getState())) {
-        await recordStorage.createNextDatabase({
+      if (!selectNeedsRecovery(getState())) {
+        throw new SnapshotError(
+          'recordsChanged',
+          `The storage status became "${selectStorageStatus(getState())}"`,
+        );
+      }
+      try {
+        const payload = await recordStorage.createNextDatabase({
           ...selectPersistedState(getState()),
           records: createRecordsState(collections),
         });
-        await dispatch(rehydrateStore());
+        dispatch({type: REHYDRATE, key: PERSIST_KEY, payload});
+      } catch (error) {
+        throw await classifyError(fileSystem, error, 'writeFailed');
       }
     });
 }

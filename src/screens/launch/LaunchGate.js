@@ -1,21 +1,13 @@
-import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
-import {
-  ActionButton,
-  EmptyView,
-  Screen,
-  ScreenHeader,
-  ScrollBody,
-} from '~components/Common';
 import {useServices} from '~context/ServicesContext';
 import {useStorageStatus} from '~hooks/useStorageStatus';
+import {LaunchRecoveryScreen} from './LaunchRecoveryScreen';
+import {UpdateRequiredScreen} from './UpdateRequiredScreen';
 
 /** Renders `children` once the stored data is loaded. The splash screen stays until then. */
 export function LaunchGate({children}) {
-  const {t} = useTranslation();
   const {device} = useServices();
-  const {status, retryRead} = useStorageStatus();
+  const {status} = useStorageStatus();
   const isLoading = status === 'loading';
 
   useEffect(() => {
@@ -24,23 +16,14 @@ export function LaunchGate({children}) {
     }
   }, [device, isLoading]);
 
-  if (isLoading) {
-    return null;
+  switch (status) {
+    case 'loading':
+      return null;
+    case 'ready':
+      return children;
+    case 'newerVersion':
+      return <UpdateRequiredScreen />;
+    default:
+      return <LaunchRecoveryScreen />;
   }
-  if (status === 'ready') {
-    return children;
-  }
-  return (
-    <Screen>
-      <ScreenHeader title="Shimebi" />
-      <ScrollBody>
-        <EmptyView
-          icon={DatabaseZap}
-          title={t('launch.unreadableTitle')}
-          message={t('launch.unreadableMessage')}>
-          <ActionButton label={t('common.retry')} onPress={retryRead} />
-        </EmptyView>
-      </ScrollBody>
-    </Screen>
-  );
 }

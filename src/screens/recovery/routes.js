@@ -1,1 +1,3 @@
-export const recoveryRoutes = {};
+import {RecoveryScreen} from './RecoveryScreen';
+
+export const recoveryRoutes = {stackScreens: {Recovery: RecoveryScreen}};

@@ -52,13 +52,20 @@ export function createRecordStorage({databases, fileSystem}) {
     });
   }
 
-  /** Writes `state` to a new database, which the next `loadState` opens. The current database is not modified. */
+  /**
+   * Writes `state` to a new database, and switches to it once it can be read back. Resolves to
+   * the state that was read. The current database is not modified.
+   */
   function createNextDatabase(state) {
     return mutex.runExclusive(async () => {
       const generation = (await readCurrentGeneration(fileSystem)) + 1;
       const database = databases.openDatabase(getDatabaseName(generation));
       await database.setMany(buildChangedRows(state, null));
+      const loadedState = await readState(database);
       await writeCurrentGeneration(fileSystem, generation);
+      storedState = loadedState;
+      writableDatabase = database;
+      return loadedState;
     });
   }
 
