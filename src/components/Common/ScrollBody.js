@@ -7,19 +7,18 @@ const FOCUSED_FIELD_MARGIN = 40;
 
 /** Scrolls `scrollView` so that the focused input, if it is below the visible area, is above the keyboard and footer. */
 function revealFocusedInput(scrollView, scrollOffset) {
-  TextInput.State.currentlyFocusedInput()?.measureInWindow(
-    (inputX, inputY, inputWidth, inputHeight) => {
-      scrollView
-        .getNativeScrollRef()
-        .measureInWindow((viewX, viewY, viewWidth, viewHeight) => {
-          const hiddenHeight =
-            inputY + inputHeight + FOCUSED_FIELD_MARGIN - (viewY + viewHeight);
-          if (hiddenHeight > 0) {
-            scrollView.scrollTo({y: scrollOffset + hiddenHeight});
-          }
-        });
-    },
-  );
+  const input = TextInput.State.currentlyFocusedInput();
+  const viewport = scrollView.getNativeScrollRef();
+  if (!input || !viewport.contains(input)) {
+    return;
+  }
+  const hiddenHeight =
+    input.getBoundingClientRect().bottom +
+    FOCUSED_FIELD_MARGIN -
+    viewport.getBoundingClientRect().bottom;
+  if (hiddenHeight > 0) {
+    scrollView.scrollTo({y: scrollOffset + hiddenHeight});
+  }
 }
 
 /** The scrolling content of a screen. With `hasInputs`, it keeps the focused field visible. */

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {KeyboardAvoidingView, Pressable, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -11,6 +11,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStylesHook} from '~context/PaletteContext';
 import {useServices} from '~context/ServicesContext';
 import {DURATIONS_MS} from '~theme/metrics';
+import {useKeyboardOverlap} from './useKeyboardOverlap';
 
 const SHEET_TRAVEL_POINTS = 240;
 
@@ -27,6 +28,7 @@ export function OverlayLayer({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardOverlap = useKeyboardOverlap();
   const {device} = useServices();
   const progress = useSharedValue(0);
 
@@ -79,12 +81,11 @@ export function OverlayLayer({
           onPress={onDismiss}
         />
       </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
+      <View
         style={[
           styles.frame,
           styles[placement],
-          {paddingTop: insets.top + 12},
+          {paddingTop: insets.top + 12, paddingBottom: keyboardOverlap},
         ]}>
         <Animated.View
           role="dialog"
@@ -95,7 +96,7 @@ export function OverlayLayer({
           style={[styles.content, contentAnimation]}>
           {children}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </View>
     </View>
   );
 }
