@@ -15,7 +15,7 @@ function countClients(clients) {
   return clients.filter(isLiveRecord).length;
 }
 
-function countExpensesInMonth(expenses, month) {
+export function countExpensesInMonth(expenses, month) {
   return expenses.filter(
     expense => isLiveRecord(expense) && expense.date.startsWith(month),
   ).length;

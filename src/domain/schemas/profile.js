@@ -7,6 +7,8 @@ import {
   recordFields,
 } from './fields';
 
+const DIGIT_GROUP_SEPARATORS = /[\s\-−ー‐–—―]/g;
+
 export const profileFields = {
   businessName: createRequiredTextSchema(60),
   ownerName: createTextSchema(60),
@@ -21,3 +23,28 @@ export const profileFields = {
 };
 
 export const profileSchema = z.object({...recordFields, ...profileFields});
+
+/** Returns typed `text` in half-width upper case, without hyphens or spaces. A bare 13-digit number gets its T. */
+export function normalizeRegistrationNumber(text) {
+  return text
+    .normalize('NFKC')
+    .replace(DIGIT_GROUP_SEPARATORS, '')
+    .toUpperCase()
+    .replace(/^\d{13}$/, 'T$&');
+}
+
+export const profileFormSchema = z.object({
+  ...profileFields,
+  registrationNumber: z
+    .string()
+    .transform(normalizeRegistrationNumber)
+    .pipe(profileFields.registrationNumber),
+});
+
+export const PROFILE_DEFAULTS = {
+  businessName: '',
+  ownerName: '',
+  address: '',
+  bankDetails: '',
+  registrationNumber: '',
+};

@@ -1,6 +1,13 @@
-import {FREE_LIMITS} from '~domain/limits';
+import {createSelector} from '@reduxjs/toolkit';
+import {getMonth} from '~domain/dates';
+import {countExpensesInMonth, FREE_LIMITS} from '~domain/limits';
 import {selectIsPro} from '~redux/slices/entitlementSlice';
-import {selectActiveProjects, selectClients} from './recordSelectors';
+import {selectToday} from '~redux/slices/lifecycleSlice';
+import {
+  selectActiveProjects,
+  selectClients,
+  selectExpenses,
+} from './recordSelectors';
 
 const COUNTED_RECORD_SELECTORS = {
   projects: selectActiveProjects,
@@ -18,3 +25,13 @@ export function selectNeedsPro(state, reason) {
     selectCountedRecords(state).length >= FREE_LIMITS[reason]
   );
 }
+
+/** Returns the used count for each key of FREE_LIMITS. `expenses` counts the current month. */
+export const selectLimitUsage = createSelector(
+  [selectActiveProjects, selectClients, selectExpenses, selectToday],
+  (projects, clients, expenses, today) => ({
+    projects: projects.length,
+    clients: clients.length,
+    expenses: countExpensesInMonth(expenses, getMonth(today)),
+  }),
+);

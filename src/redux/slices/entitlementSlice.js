@@ -8,13 +8,21 @@ export const entitlementSlice = createSlice({
     productId: null,
     expiresAt: null,
     inTrial: false,
+    willRenew: false,
     checkedAt: null,
   },
   reducers: {
-    setEntitlement: (state, {payload}) => payload,
+    // Google Play does not report an ended subscription. Keeping `productId` distinguishes a lapse from the free plan.
+    setEntitlement: (state, {payload}) => ({
+      ...payload,
+      productId: payload.productId ?? state.productId,
+    }),
   },
-  selectors: {selectIsPro: state => state.isPro},
+  selectors: {
+    selectEntitlement: state => state,
+    selectIsPro: state => state.isPro,
+  },
 });
 
 export const {setEntitlement} = entitlementSlice.actions;
-export const {selectIsPro} = entitlementSlice.selectors;
+export const {selectEntitlement, selectIsPro} = entitlementSlice.selectors;

@@ -1,1 +1,7 @@
-export const subscriptionRoutes = {};
+import {PaywallScreen} from './PaywallScreen';
+import {SubscriptionScreen} from './SubscriptionScreen';
+
+export const subscriptionRoutes = {
+  stackScreens: {Subscription: SubscriptionScreen},
+  fullScreens: {Paywall: PaywallScreen},
+};

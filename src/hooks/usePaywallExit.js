@@ -1,0 +1,44 @@
+import {
+  NavigationContainerRefContext,
+  useNavigation,
+} from '@react-navigation/native';
+import {useCallback, useContext, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFeedback} from '~context/FeedbackContext';
+import {useIsPro} from './useIsPro';
+
+/**
+ * Closes the Paywall and opens `nextRoute`, if given, as soon as the user gains Pro by any path.
+ * A user who opened it with Pro (`isAlreadyPro`) stays until `exitPaywall` is called.
+ */
+export function usePaywallExit(nextRoute) {
+  const navigation = useNavigation();
+  const navigationContainer = useContext(NavigationContainerRefContext);
+  const {t} = useTranslation();
+  const {showSnackbar} = useFeedback();
+  const isPro = useIsPro();
+  const [wasProOnOpen, setWasProOnOpen] = useState(isPro);
+  if (wasProOnOpen && !isPro) {
+    setWasProOnOpen(false);
+  }
+
+  const exitPaywall = useCallback(() => {
+    if (!navigation.isFocused()) {
+      return;
+    }
+    navigation.goBack();
+    if (nextRoute) {
+      // The container dispatches from the focused screen, so it also reaches the routes of the current tab's stack.
+      navigationContainer.navigate(nextRoute.name, nextRoute.params);
+    }
+  }, [navigation, navigationContainer, nextRoute]);
+
+  useEffect(() => {
+    if (isPro && !wasProOnOpen) {
+      showSnackbar({message: t('subscription.activated')});
+      exitPaywall();
+    }
+  }, [exitPaywall, isPro, showSnackbar, t, wasProOnOpen]);
+
+  return {isAlreadyPro: wasProOnOpen, exitPaywall};
+}
