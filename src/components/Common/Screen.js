@@ -1,12 +1,12 @@
-import {KeyboardAvoidingView} from 'react-native';
 import {createStylesHook} from '~context/PaletteContext';
+import {KeyboardPaddedView} from './KeyboardPaddedView';
 
 /** The root of every screen. It pads for the keyboard on Android too, where an edge-to-edge window does not resize. */
 export function Screen({children}) {
   return (
-    <KeyboardAvoidingView behavior="padding" style={useStyles().screen}>
+    <KeyboardPaddedView style={useStyles().screen}>
       {children}
-    </KeyboardAvoidingView>
+    </KeyboardPaddedView>
   );
 }
 

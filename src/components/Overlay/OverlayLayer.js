@@ -8,10 +8,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {KeyboardPaddedView} from '~components/Common/KeyboardPaddedView';
 import {createStylesHook} from '~context/PaletteContext';
 import {useServices} from '~context/ServicesContext';
 import {DURATIONS_MS} from '~theme/metrics';
-import {useKeyboardOverlap} from './useKeyboardOverlap';
 
 const SHEET_TRAVEL_POINTS = 240;
 
@@ -28,7 +28,6 @@ export function OverlayLayer({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const keyboardOverlap = useKeyboardOverlap();
   const {device} = useServices();
   const progress = useSharedValue(0);
 
@@ -81,11 +80,11 @@ export function OverlayLayer({
           onPress={onDismiss}
         />
       </Animated.View>
-      <View
+      <KeyboardPaddedView
         style={[
           styles.frame,
           styles[placement],
-          {paddingTop: insets.top + 12, paddingBottom: keyboardOverlap},
+          {paddingTop: insets.top + 12},
         ]}>
         <Animated.View
           role="dialog"
@@ -96,7 +95,7 @@ export function OverlayLayer({
           style={[styles.content, contentAnimation]}>
           {children}
         </Animated.View>
-      </View>
+      </KeyboardPaddedView>
     </View>
   );
 }
