@@ -1,10 +1,12 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import isEmpty from 'lodash/isEmpty';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useRef} from 'react';
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   ActionButton,
+  IconButton,
   Screen,
   ScreenFooter,
   ScreenHeader,
@@ -16,36 +18,45 @@ import {FieldError} from './FieldFrame';
 
 /**
  * A full-screen form that asks before discarding input. `onSave(values)` may be async; the screen
- * closes if its result is truthy, and otherwise keeps what was typed.
+ * closes if its result is truthy, and otherwise keeps what was typed. `onDelete` adds a delete button.
  */
 export function FormScreen({
   form,
   title,
   subtitle,
-  actions,
   saveLabel,
   onSave,
+  deleteLabel,
+  onDelete,
   children,
 }) {
   const navigation = useNavigation();
   const {t} = useTranslation();
   const confirmDiscard = useDiscardConfirmation();
   const {isDirty, isSubmitting, errors} = useFormState({control: form.control});
-  const isSaved = useRef(false);
+  const isFinished = useRef(false);
 
   usePreventRemove(isDirty, async ({data}) => {
-    if (isSaved.current || (await confirmDiscard())) {
+    if (isFinished.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });
 
   const submitForm = useSingleSubmit(form, async values => {
-    isSaved.current = Boolean(await onSave(values));
-    if (isSaved.current) {
+    isFinished.current = Boolean(await onSave(values));
+    if (isFinished.current) {
       navigation.goBack();
     }
-    return isSaved.current;
+    return isFinished.current;
   });
+
+  function deleteRecord() {
+    if (!isFinished.current) {
+      isFinished.current = true;
+      onDelete();
+      navigation.goBack();
+    }
+  }
 
   return (
     <Screen>
@@ -53,7 +64,16 @@ export function FormScreen({
         title={title}
         subtitle={subtitle}
         leading="close"
-        actions={actions}
+        actions={
+          onDelete && (
+            <IconButton
+              icon={Trash2}
+              label={deleteLabel}
+              variant="header"
+              onPress={deleteRecord}
+            />
+          )
+        }
       />
       <ScrollBody hasInputs>{children}</ScrollBody>
       <ScreenFooter>
