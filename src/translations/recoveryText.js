@@ -3,7 +3,7 @@ import {formatFileSize} from './formatters';
 
 const SEPARATOR = ' · ';
 
-/** The record fields that each key of `recovery.fields` stands for. Any other field reads as `details`. */
+/** The record fields that each translated label stands for. Any other field gets the label 'details'. */
 const FIELDS_BY_LABEL = {
   name: ['name', 'title', 'businessName'],
   number: ['number'],

@@ -1,6 +1,26 @@
+import {
+  loseDatabase,
+  raiseDatabaseVersion,
+  raiseSnapshotVersion,
+  truncateSnapshot,
+} from '~dev/storageFaults';
 import {StateCheckbox} from './controls';
 
-export function StorageSection({services: {databases, fileSystem}}) {
+const FAULTS_BY_LABEL = {
+  'Truncate newest snapshot': truncateSnapshot,
+  'Snapshot from a newer version': raiseSnapshotVersion,
+  'Lose the database': loseDatabase,
+  'Database from a newer version': raiseDatabaseVersion,
+};
+
+export function StorageSection({services}) {
+  const {databases, fileSystem} = services;
+
+  async function relaunchWithFault(injectFault) {
+    await injectFault(services);
+    window.location.reload();
+  }
+
   return (
     <section>
       <h2>Storage</h2>
@@ -19,6 +39,11 @@ export function StorageSection({services: {databases, fileSystem}}) {
         state={fileSystem.state}
         stateKey="isDiskFull"
       />
+      {Object.entries(FAULTS_BY_LABEL).map(([label, injectFault]) => (
+        <button key={label} onClick={() => relaunchWithFault(injectFault)}>
+          {label}
+        </button>
+      ))}
     </section>
   );
 }

@@ -31,6 +31,12 @@ export function SnapshotList({title, snapshots, emptyView}) {
   const [selectedSummary, setSelectedSummary] = useState(null);
   const {summaries, hasListError, reloadSnapshots} = snapshots;
 
+  // The sheet may have found damage that the list does not show yet.
+  function closeSheet() {
+    setSelectedSummary(null);
+    reloadSnapshots();
+  }
+
   if (hasListError) {
     return (
       <NoticeBanner
@@ -66,7 +72,7 @@ export function SnapshotList({title, snapshots, emptyView}) {
         <RestoreSheet
           path={resolveSnapshotPath(fileSystem, selectedSummary.filePath)}
           subtitle={describeSnapshotOrigin(t, formatters, selectedSummary)}
-          onClose={() => setSelectedSummary(null)}
+          onClose={closeSheet}
         />
       )}
     </>

@@ -50,15 +50,13 @@ function commitAction(action, expectedCollections) {
         ...state,
         records: recordsReducer(state.records, action),
       });
-    } catch (error) {
-      throw await classifyError(fileSystem, error, 'writeFailed');
-    }
-    try {
       checkRecordsUnchanged(getState(), expectedCollections);
       dispatch(action);
       return selectCollections(getState());
+    } catch (error) {
+      throw await classifyError(fileSystem, error, 'writeFailed');
     } finally {
-      // Reverts a cancelled write, and supersedes any write of the old records that was queued meanwhile.
+      // Reverts a failed or cancelled write, and supersedes any write of the old records that was queued meanwhile.
       await dispatch(persistState());
     }
   };

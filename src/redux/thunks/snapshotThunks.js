@@ -8,30 +8,35 @@ import {
   setSnapshotSummaries,
   setSnapshotWriteError,
 } from '~redux/slices/snapshotsSlice';
+import {addSnapshot} from '~services/snapshots/addSnapshot';
 import {
-  addSnapshot,
   listSnapshots,
   pruneSnapshots,
 } from '~services/snapshots/snapshotDirectory';
-import {classifyError} from '~services/snapshots/SnapshotError';
+
+function storeSummaries(summariesPromise) {
+  return async dispatch => {
+    try {
+      dispatch(setSnapshotSummaries(await summariesPromise));
+    } catch {
+      dispatch(reportSnapshotListError());
+    }
+  };
+}
 
 /** Rebuilds the list of snapshots from their files. */
 export function loadSnapshots() {
   return (dispatch, getState, {fileSystem, snapshotMutex}) =>
-    snapshotMutex.runExclusive(async () => {
-      try {
-        dispatch(setSnapshotSummaries(await listSnapshots(fileSystem)));
-      } catch {
-        dispatch(reportSnapshotListError());
-      }
-    });
+    snapshotMutex.runExclusive(() =>
+      dispatch(storeSummaries(listSnapshots(fileSystem))),
+    );
 }
 
 /**
- * Snapshots the current records, then prunes any snapshot but the one with `protectedId`. The caller holds `dataMutex`.
- * Resolves to the new summary (see `listSnapshots`), and rejects with a SnapshotError. Resolves to null
- * where a snapshot would only push out a useful one: an automatic snapshot of no records, and a
- * before-sync snapshot of the records that the newest one holds.
+ * Snapshots the current records and then prunes, sparing the snapshot with `protectedId`. The caller
+ * holds `dataMutex`. Resolves to the new summary (see `readSummary`), and rejects with a SnapshotError.
+ * Resolves to null where a snapshot would only push out a useful one: an automatic snapshot of
+ * no records, and a before-sync snapshot of the records that the newest one holds.
  */
 export function takeSnapshot(reason, {protectedId} = {}) {
   return (dispatch, getState, {fileSystem, snapshotMutex}) =>
@@ -41,20 +46,19 @@ export function takeSnapshot(reason, {protectedId} = {}) {
         return null;
       }
       try {
-        const isAdded = await addSnapshot(fileSystem, {
+        const summary = await addSnapshot(fileSystem, {
           collections,
           reason,
           skipsDuplicate: reason === 'before_sync',
         });
-        dispatch(setSnapshotWriteError(null));
-        if (!isAdded) {
-          return null;
+        if (summary) {
+          await dispatch(
+            storeSummaries(pruneSnapshots(fileSystem, protectedId)),
+          );
         }
-        const summaries = await pruneSnapshots(fileSystem, protectedId);
-        dispatch(setSnapshotSummaries(summaries));
-        return summaries[0];
-      } catch (cause) {
-        const error = await classifyError(fileSystem, cause, 'writeFailed');
+        dispatch(setSnapshotWriteError(null));
+        return summary;
+      } catch (error) {
         dispatch(setSnapshotWriteError(error.code));
         throw error;
       }

@@ -9,13 +9,16 @@ const MANIFEST_KEY = 'manifest';
 // SQLite on older Android versions accepts at most 999 keys in one query.
 const READ_BATCH_SIZE = 500;
 
-/** Elements per row. The largest valid chunk stays under the 2 MB that Android can read from one row. */
+/**
+ * Elements per row. The largest valid chunk stays under the 2 MB that Android can read from one row.
+ * A write assumes that the stored rows have these sizes, so changing one needs a new FORMAT_VERSION.
+ */
 export const CHUNK_SIZES = {
   profile: 1,
   client: 100,
-  project: 100,
-  task: 200,
-  document: 16,
+  project: 200,
+  task: 400,
+  document: 12,
   expense: 200,
   dirtyIds: 1000,
 };
@@ -54,23 +57,32 @@ function hasSameElements(firstArray, secondArray) {
   );
 }
 
-function buildChunkRows(arrayName, array, storedArray) {
+function buildChunkRows(arrayName, array, storedArray, uncertainKeys) {
   const chunkSize = CHUNK_SIZES[arrayName];
   const rows = {};
   for (const chunkIndex of range(countChunks(array, arrayName))) {
+    const key = getChunkKey(arrayName, chunkIndex);
     const start = chunkIndex * chunkSize;
-    const elements = array.slice(start, start + chunkSize);
-    if (
-      !hasSameElements(elements, storedArray.slice(start, start + chunkSize))
-    ) {
-      rows[getChunkKey(arrayName, chunkIndex)] = JSON.stringify(elements);
+    const getChunk = elements => elements.slice(start, start + chunkSize);
+    const isUnchanged =
+      array === storedArray ||
+      hasSameElements(getChunk(array), getChunk(storedArray));
+    if (!isUnchanged || uncertainKeys.has(key)) {
+      rows[key] = JSON.stringify(getChunk(array));
     }
   }
   return rows;
 }
 
-/** Returns the manifest row of `state`, and the rows of the chunks that differ by reference from `storedState` (null for an empty database). */
-export function buildChangedRows(state, storedState) {
+/**
+ * Returns the manifest row of `state`, the rows of the chunks that differ by reference from
+ * `storedState` (null for an empty database), and the rows whose keys are in the Set `uncertainKeys`.
+ */
+export function buildChangedRows(
+  state,
+  storedState,
+  uncertainKeys = new Set(),
+) {
   const {arrays, slices} = splitState(state);
   const storedArrays = storedState ? splitState(storedState).arrays : {};
   const manifest = {
@@ -78,16 +90,18 @@ export function buildChangedRows(state, storedState) {
     chunkCounts: mapValues(arrays, countChunks),
     slices,
   };
-  const rows = {[MANIFEST_KEY]: JSON.stringify(manifest)};
-  for (const [arrayName, array] of Object.entries(arrays)) {
-    if (array !== storedArrays[arrayName]) {
-      Object.assign(
-        rows,
-        buildChunkRows(arrayName, array, storedArrays[arrayName] ?? []),
-      );
-    }
-  }
-  return rows;
+  const chunkRows = Object.entries(arrays).map(([arrayName, array]) =>
+    buildChunkRows(
+      arrayName,
+      array,
+      storedArrays[arrayName] ?? [],
+      uncertainKeys,
+    ),
+  );
+  return Object.assign(
+    {[MANIFEST_KEY]: JSON.stringify(manifest)},
+    ...chunkRows,
+  );
 }
 
 function parseManifest(manifestRow) {
@@ -117,10 +131,20 @@ function parseChunk(rows, key) {
   return elements;
 }
 
+async function checkHasNoChunks(database) {
+  const rows = await database.getMany(
+    Object.keys(CHUNK_SIZES).map(arrayName => getChunkKey(arrayName, 0)),
+  );
+  if (Object.values(rows).some(Boolean)) {
+    throw new Error('Row "manifest" is missing, but chunk rows exist');
+  }
+}
+
 /** Returns the state stored in `database`, or null if it is empty. Throws if any part is unreadable. */
 export async function readState(database) {
   const manifestRow = await database.getItem(MANIFEST_KEY);
   if (manifestRow === null) {
+    await checkHasNoChunks(database);
     return null;
   }
   const {chunkCounts, slices} = parseManifest(manifestRow);

@@ -27,6 +27,8 @@ export function createRecordStorage({databases, fileSystem}) {
   const mutex = new Mutex();
   let writableDatabase = null;
   let storedState = null;
+  // The keys of writes that rejected. AsyncStorage reads rows back after writing them, so such a write may have committed.
+  const uncertainKeys = new Set();
 
   function loadState() {
     return mutex.runExclusive(async () => {
@@ -47,7 +49,10 @@ export function createRecordStorage({databases, fileSystem}) {
       return;
     }
     await mutex.runExclusive(async () => {
-      await writableDatabase.setMany(buildChangedRows(state, storedState));
+      const rows = buildChangedRows(state, storedState, uncertainKeys);
+      Object.keys(rows).forEach(key => uncertainKeys.add(key));
+      await writableDatabase.setMany(rows);
+      uncertainKeys.clear();
       storedState = state;
     });
   }
