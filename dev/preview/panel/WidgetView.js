@@ -41,7 +41,11 @@ function ItemRow({item, dueDate, palette}) {
       className="widget-item"
       href={item.url}
       style={{'--kind': palette.tones[tone].dot}}>
-      <strong>{item.title}</strong>
+      <strong
+        className={item.kind}
+        style={{'--character-count': item.title.length}}>
+        {item.title}
+      </strong>
       <span>{item.subtitle}</span>
       <span className={dueDate.urgency}>{dueDate.label}</span>
     </a>

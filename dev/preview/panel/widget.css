@@ -64,7 +64,7 @@
   font: min(24px, 160cqw / var(--character-count)) / 1.4 Poppins-Bold;
 }
 .widget-revenue small {
-  font-size: 9px;
+  font-size: 10px;
 }
 .small .widget-revenue small {
   display: none;
@@ -74,7 +74,7 @@
   display: grid;
   flex: 1;
   grid-template: repeat(3, 1fr) / minmax(0, 1fr);
-  min-width: 0;
+  container-type: inline-size;
   padding: 6px 12px;
 }
 .small .widget-items {
@@ -103,6 +103,9 @@
   grid-column: span 2;
   color: var(--text);
   font: 12px/18px Poppins-SemiBold;
+}
+.widget-item .payment {
+  font-size: min(12px, 135cqw / var(--character-count));
 }
 .widget-item .overdue {
   color: var(--overdue);

@@ -35,7 +35,7 @@ async function refreshWidgetFile(
   try {
     await widget.writeWidgetFile(json);
   } catch {
-    // The stored file still differs, so the next trigger retries; leaving the app is one.
+    // The stored file still differs, so the next edit or foreground change retries.
   }
 }
 

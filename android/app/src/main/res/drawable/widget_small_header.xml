@@ -1,0 +1,7 @@
+<?xml version="1.0" encoding="utf-8"?>
+<shape xmlns:android="http://schemas.android.com/apk/res/android">
+    <solid android:color="@color/header" />
+    <corners
+        android:topLeftRadius="@dimen/widget_corner_radius"
+        android:topRightRadius="@dimen/widget_corner_radius" />
+</shape>
