@@ -94,7 +94,8 @@ function findIosError({moduleName, methodName, argumentCount}) {
 }
 
 function findBridgeErrors() {
-  return listFiles('src/native/*.js', ':!*.test.js')
+  return listFiles('src/native/*.js')
+    .filter(file => !file.endsWith('.test.js'))
     .flatMap(listNativeCalls)
     .flatMap(call =>
       [findAndroidError(call), findIosError(call)]

@@ -23,9 +23,14 @@ function readText(file) {
 /** Returns the files that match the Git `pathspecs`, without ignored ones such as Pods and build output. */
 function listFiles(...pathspecs) {
   const flags = ['-z', '--cached', '--others', '--exclude-standard'];
-  return runCommand('git', ['ls-files', ...flags, ...pathspecs])
+  const files = runCommand('git', ['ls-files', ...flags, ...pathspecs])
     .split('\0')
     .filter(file => file !== '' && hasFile(file));
+  // A check over no files would always pass.
+  if (files.length === 0) {
+    throw new Error(`No file matches ${pathspecs.join(', ')}`);
+  }
+  return files;
 }
 
 /** Returns the named groups of each match of global `pattern` in `text`. */

@@ -105,7 +105,7 @@
   font: 12px/18px Poppins-SemiBold;
 }
 .widget-item .payment {
-  font-size: min(12px, 135cqw / var(--character-count));
+  font-size: min(12px, 150cqw / var(--character-count));
 }
 .widget-item .overdue {
   color: var(--overdue);
