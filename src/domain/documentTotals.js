@@ -2,6 +2,9 @@ import Big from 'big.js';
 import sumBy from 'lodash/sumBy';
 import {calculateTax, calculateWithholding, TAX_RATES} from './money';
 
+/** The rate whose lines a qualified invoice must mark (軽減税率). */
+export const REDUCED_TAX_RATE = 8;
+
 /** Returns `quantity` × `unitPrice` in whole yen, in decimal arithmetic. Halves round away from zero. */
 export function calculateLineTotal({quantity, unitPrice}) {
   // `|| 0` converts -0 to 0.
@@ -41,4 +44,9 @@ export function calculateDocumentTotals(lines) {
     withholding,
     amountDue: total - withholding,
   };
+}
+
+/** Returns the amount that `document` shows most prominently: a quote's total, or an invoice's amount due. */
+export function getHeadlineAmount({type, total, withholding}) {
+  return type === 'quote' ? total : total - withholding;
 }

@@ -6,7 +6,7 @@ const MAX_BASE_NAME_LENGTH = 60;
 function sanitizeBaseName(baseName) {
   const safeName = baseName
     .replace(UNSAFE_FILE_NAME_CHARACTERS, '_')
-    .replace(/^\.+/, '');
+    .replace(/^\.+|\.+$/g, '');
   return Array.from(safeName).slice(0, MAX_BASE_NAME_LENGTH).join('');
 }
 

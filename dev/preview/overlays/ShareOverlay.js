@@ -1,4 +1,18 @@
+import {PAGE_WIDTH} from '~services/documentPdf/pageLayout';
 import {useFakeState} from '../useFakeState';
+
+const FRAME_STYLE = {flex: 1, border: 0};
+
+/** Scales the pages to the frame's width and spaces them, as a PDF viewer does. */
+function fitPages({currentTarget: frame}) {
+  const {documentElement, body} = frame.contentDocument;
+  documentElement.style.scrollbarWidth = 'none';
+  Object.assign(body.style, {
+    zoom: frame.clientWidth / PAGE_WIDTH,
+    display: 'grid',
+    gap: '24px',
+  });
+}
 
 export function ShareOverlay({services: {shareSheet}}) {
   const {sharedFile} = useFakeState(shareSheet.state);
@@ -13,7 +27,16 @@ export function ShareOverlay({services: {shareSheet}}) {
           Dismiss
         </button>
       </header>
-      <pre tabIndex={0}>{sharedFile.text}</pre>
+      {sharedFile.mimeType === 'application/pdf' ? (
+        <iframe
+          title="PDF preview"
+          srcDoc={sharedFile.text}
+          onLoad={fitPages}
+          style={FRAME_STYLE}
+        />
+      ) : (
+        <pre tabIndex={0}>{sharedFile.text}</pre>
+      )}
     </div>
   );
 }

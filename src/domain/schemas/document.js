@@ -82,19 +82,27 @@ export const documentSchema = z.object({
   recipient: recipientSchema.nullable(),
 });
 
-/** Reads a typed line. `isDiscount` makes the price negative, because iOS's numeric keypads have no minus key. */
+const typedAmountFields = {
+  quantity: createNumberInputSchema(lineFields.quantity),
+  unitPrice: createNumberInputSchema(lineFields.unitPrice),
+  isDiscount: z.boolean(),
+};
+
+/** `isDiscount` makes the price negative, because iOS's numeric keypads have no minus key. A typed minus sign works too. */
+function applyDiscountSign({isDiscount, ...fields}) {
+  return isDiscount && fields.unitPrice > 0
+    ? {...fields, unitPrice: -fields.unitPrice}
+    : fields;
+}
+
+/** Reads only the quantity and price of a typed line, for its running total. */
+export const lineAmountsFormSchema = z
+  .object(typedAmountFields)
+  .transform(applyDiscountSign);
+
 export const lineFormSchema = z
-  .object({
-    ...lineFields,
-    quantity: createNumberInputSchema(lineFields.quantity),
-    unitPrice: createNumberInputSchema(lineFields.unitPrice),
-    isDiscount: z.boolean(),
-  })
-  .transform(({isDiscount, ...line}) =>
-    isDiscount && line.unitPrice > 0
-      ? {...line, unitPrice: -line.unitPrice}
-      : line,
-  )
+  .object({...lineFields, ...typedAmountFields})
+  .transform(applyDiscountSign)
   .refine(line => Math.abs(calculateLineTotal(line)) <= MAX_YEN, {
     path: ['unitPrice'],
     ...describeFailure('documents.errors.lineTooLarge', {maxAmount: MAX_YEN}),
