@@ -1,1 +1,3 @@
-export const documentsRoutes = {};
+import {DocumentScreen} from './DocumentScreen';
+
+export const documentsRoutes = {fullScreens: {Document: DocumentScreen}};
