@@ -4,6 +4,8 @@ const plist = require('plist');
 const {Language, Parser} = require('web-tree-sitter');
 const {listFiles, readText} = require('./projectFiles');
 
+const STRINGS_LINE = /^("\w+" = "([^"\\]|\\.)*";|\/\*.*\*\/)?$/;
+
 function findErrorNode(node) {
   const invalidChild = node.children.find(child => child.hasError);
   return invalidChild ? findErrorNode(invalidChild) : node;
@@ -35,9 +37,13 @@ function validatePlist(text) {
   plist.parse(text);
 }
 
-/** A .strings file is the body of an OpenStep dictionary. */
 function validateStrings(text) {
-  plist.parseOpenStep(`{${text}}`);
+  const lineIndex = text
+    .split('\n')
+    .findIndex(line => !STRINGS_LINE.test(line));
+  if (lineIndex !== -1) {
+    throw new Error(`line ${lineIndex + 1} is not "key" = "value";`);
+  }
 }
 
 async function findSyntaxErrors() {
