@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {
+  createNumberInputSchema,
   createYenSchema,
   dateSchema,
   idSchema,
@@ -16,15 +17,21 @@ export const EXPENSE_CATEGORIES = [
   'other',
 ];
 
-// Relative to the documents directory, whose absolute path changes between iOS builds.
-const receiptPathSchema = z.string().regex(/^receipts\/[\w-]{1,64}\.jpg$/);
+/** A `receiptPath` is relative to the documents directory, whose absolute path changes between iOS builds. */
+export const RECEIPT_PATH_PATTERN = /^receipts\/[\w-]{1,64}\.jpg$/;
 
-export const expenseSchema = z.object({
-  ...recordFields,
+const editableFields = {
   date: dateSchema,
   amount: createYenSchema(1),
   category: z.enum(EXPENSE_CATEGORIES),
   projectId: idSchema.nullable(),
   memo: notesSchema,
-  receiptPath: receiptPathSchema.nullable(),
+  receiptPath: z.string().regex(RECEIPT_PATH_PATTERN).nullable(),
+};
+
+export const expenseSchema = z.object({...recordFields, ...editableFields});
+
+export const expenseFormSchema = z.object({
+  ...editableFields,
+  amount: createNumberInputSchema(editableFields.amount),
 });
