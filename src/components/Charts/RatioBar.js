@@ -1,0 +1,28 @@
+import {View} from 'react-native';
+import {createStylesHook, usePalette} from '~context/PaletteContext';
+
+const BAR_HEIGHT = 6;
+
+/** A decorative bar, filled to `ratio` (0 to 1) in `tone` or the primary colour. The figure must also appear as text. */
+export function RatioBar({ratio, tone}) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const backgroundColor = tone ? palette.tones[tone].dot : palette.primary;
+
+  return (
+    <View style={styles.track}>
+      <View
+        style={[styles.fill, {width: `${ratio * 100}%`, backgroundColor}]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(palette => ({
+  track: {
+    overflow: 'hidden',
+    borderRadius: BAR_HEIGHT / 2,
+    backgroundColor: palette.divider,
+  },
+  fill: {height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2},
+}));
