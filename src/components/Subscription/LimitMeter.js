@@ -15,6 +15,10 @@ export function LimitMeter({limit, usedCount}) {
   }
   const maxCount = FREE_LIMITS[limit];
   const isFull = usedCount >= maxCount;
+  const labelKey =
+    usedCount > maxCount
+      ? `subscription.meterOverLimit.${limit}`
+      : `common.limitUsage.${limit}`;
 
   return (
     <Card
@@ -28,7 +32,7 @@ export function LimitMeter({limit, usedCount}) {
           weight="medium"
           tone={isFull ? 'orange' : 'slate'}
           style={styles.label}>
-          {t(`common.limitUsage.${limit}`, {usedCount, maxCount})}
+          {t(labelKey, {usedCount, maxCount})}
         </AppText>
         <AppText variant="caption" weight="semibold" color="link">
           {t('common.seePro')}

@@ -12,11 +12,15 @@ export function LimitUsageCard() {
     <Card>
       {Object.entries(FREE_LIMITS).map(([limit, maxCount]) => {
         const usedCount = usedCounts[limit];
+        const valueKey =
+          usedCount > maxCount
+            ? 'subscription.usageOverLimit'
+            : 'subscription.usage';
         return (
           <View key={limit} style={styles.limit}>
             <ValueRow
               label={t(`subscription.limits.${limit}`)}
-              value={t('subscription.usage', {usedCount, maxCount})}
+              value={t(valueKey, {usedCount, maxCount})}
               tone={usedCount >= maxCount ? 'orange' : undefined}
             />
             <ProgressSegments filledCount={usedCount} totalCount={maxCount} />

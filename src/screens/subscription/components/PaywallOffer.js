@@ -46,7 +46,7 @@ export function PaywallOffer({reason}) {
         onSelect={product => setSelectedPeriod(product.period)}
         onRetry={loadProducts}
       />
-      <FreePlanHint reason={reason} />
+      {products !== null && <FreePlanHint reason={reason} />}
       <View style={styles.actions}>
         <OutcomeNotice outcome={outcome} />
         {selectedProduct && (
