@@ -77,14 +77,17 @@ function createFakeServer({
     origin: LOOPBACK_ORIGIN,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
   });
-  app.addHook('preHandler', async (request, reply) => {
-    const loginName = parseTestLogin(readBearerToken(request));
-    await applyBehavior(getBehavior(loginName), reply);
-  });
-  app.register(registerRoutes, {
-    repository,
-    verifiers: {apple: parseTestLogin, google: parseTestLogin},
-    limits: {...LIMITS, ...UNLIMITED_RATES, ...limits},
+  // The scope keeps the behaviors from applying to the control route.
+  app.register(async scope => {
+    scope.addHook('preHandler', async (request, reply) => {
+      const loginName = parseTestLogin(readBearerToken(request));
+      await applyBehavior(getBehavior(loginName), reply);
+    });
+    scope.register(registerRoutes, {
+      repository,
+      verifiers: {apple: parseTestLogin, google: parseTestLogin},
+      limits: {...LIMITS, ...UNLIMITED_RATES, ...limits},
+    });
   });
 
   app.get('/dev/behaviors/:loginName', async ({params}) =>
