@@ -21,10 +21,12 @@ CREATE TABLE records (
   metadata_json text NOT NULL,
   data_json text,
   size_bytes integer NOT NULL,
-  PRIMARY KEY (user_id, id)
+  PRIMARY KEY (user_id, sequence)
 );
 
-CREATE UNIQUE INDEX records_by_sequence ON records (user_id, sequence);
+-- One expression instead of (user_id, id). For a user whom the statistics lack, the planner answers
+-- `user_id = $1 AND id = ANY($2)` by reading all of that user's rows.
+CREATE UNIQUE INDEX records_by_user_and_id ON records ((user_id::text || id));
 
 CREATE INDEX records_to_purge ON records (deleted_at, user_id)
   WHERE deleted_at IS NOT NULL AND data_json IS NOT NULL;

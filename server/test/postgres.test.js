@@ -1,6 +1,7 @@
 const assert = require('node:assert/strict');
 const {describe, mock, test} = require('node:test');
 const {Client} = require('pg');
+const {createRecordQueries} = require('../src/postgres/recordQueries');
 const {assertError} = require('./support/apiClient');
 const {blockUserUpdates} = require('./support/blockUserUpdates');
 const {buildRecord, buildRecords} = require('./support/recordBuilders');
@@ -55,6 +56,61 @@ describe('SQL statements per request', () => {
       assert.equal(await countStatements(() => client.getBody(path)), 3);
     });
   }
+});
+
+describe('rows read for a user whom the planner statistics lack', () => {
+  const server = setUpServer('PostgreSQL');
+
+  async function createUnanalyzedUser() {
+    const analyzedClient = server.createClient();
+    for (let index = 0; index < 3; index += 1) {
+      await analyzedClient.pushRecords(buildRecords(1000));
+    }
+    await server.database.queryRows('ANALYZE records');
+    const records = buildRecords(1000);
+    const {userId} = await server.createClient().pushRecords(records);
+    return {userId, ids: records.map(record => record.id)};
+  }
+
+  async function countRowsRead(runQuery) {
+    const client = await server.database.connectClient();
+    try {
+      await client.query('BEGIN');
+      await runQuery(createRecordQueries(client));
+      const {rows} = await client.query(
+        "SELECT seq_tup_read + idx_tup_fetch AS count FROM pg_stat_xact_user_tables WHERE relname = 'records'",
+      );
+      return Number(rows[0].count);
+    } finally {
+      await client.end();
+    }
+  }
+
+  test('reads 10 rows to find the versions of 10 ids', async () => {
+    const {userId, ids} = await createUnanalyzedUser();
+
+    const rowCount = await countRowsRead(queries =>
+      queries.findRecordVersions(userId, ids.slice(0, 10)),
+    );
+
+    assert.equal(rowCount, 10);
+  });
+
+  test('reads 10 rows for a page of 10 records', async () => {
+    const {userId} = await createUnanalyzedUser();
+    const range = {
+      afterSequence: 990,
+      maxSequence: 1000,
+      maxRowCount: 1000,
+      maxBytes: 1000000,
+    };
+
+    const rowCount = await countRowsRead(queries =>
+      queries.readRecordPage(userId, range),
+    );
+
+    assert.equal(rowCount, 10);
+  });
 });
 
 describe('stored rows', () => {

@@ -3,12 +3,12 @@ function createRecordQueries(database) {
   return {
     /** Resolves to `{id, updatedAt, sizeBytes}` for each of `ids` that is stored. */
     async findRecordVersions(userId, ids) {
+      // Not a named statement: a plan cached while the table is small would scan the table.
       const {rows} = await database.query({
-        name: 'findRecordVersions',
         text: `
           SELECT id, updated_at AS "updatedAt", size_bytes AS "sizeBytes"
-          FROM records WHERE user_id = $1 AND id = ANY($2)`,
-        values: [userId, ids],
+          FROM records WHERE user_id::text || id = ANY($1)`,
+        values: [ids.map(id => userId + id)],
       });
       return rows;
     },
@@ -23,7 +23,7 @@ function createRecordQueries(database) {
           SELECT $1, * FROM unnest(
             $2::text[], $3::bigint[], $4::bigint[], $5::bigint[], $6::text[], $7::text[], $8::integer[]
           )
-          ON CONFLICT (user_id, id) DO UPDATE SET
+          ON CONFLICT ((user_id::text || id)) DO UPDATE SET
             sequence = excluded.sequence,
             updated_at = excluded.updated_at,
             deleted_at = excluded.deleted_at,
