@@ -87,6 +87,7 @@ module.exports = {
     restrictImports(['src/domain/**'], [NON_DOMAIN_IMPORTS]),
     {
       files: ['src/**'],
+      rules: {'react-native/no-raw-text': ['error', {skip: ['AppText']}]},
       globals: {performance: 'readonly', atob: 'readonly', btoa: 'readonly'},
     },
     {files: ['dev/**', 'e2e/**'], env: {browser: true, node: true}},

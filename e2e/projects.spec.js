@@ -1,3 +1,4 @@
+import {dragRow} from './support/dragRow';
 import {expect, test} from './support/test';
 
 async function addProjectWithNewClient(phone) {
@@ -17,22 +18,6 @@ async function addTask(phone, title) {
   await phone.pressButton('Add task');
   await phone.fillField('Task', title);
   await phone.pressButton('Save task');
-}
-
-async function dragTask(page, fromIndex, toIndex) {
-  const handles = page.getByTestId('task-drag-handle');
-  await handles.nth(fromIndex).hover();
-  const target = await handles.nth(toIndex).boundingBox();
-  await page.mouse.down();
-  // A Pressable reports a press after 50 ms, and the drag starts then.
-  await page.waitForTimeout(300);
-  await page.mouse.move(
-    target.x + target.width / 2,
-    target.y + target.height / 2,
-    {steps: 30},
-  );
-  await page.waitForTimeout(300);
-  await page.mouse.up();
 }
 
 test('a fresh install shows ¥0 and the empty state, with no sign-up', async ({
@@ -85,7 +70,7 @@ test('a dragged task keeps its new position after a reload', async ({
     await addTask(phone, title);
   }
 
-  await dragTask(page, 0, 2);
+  await dragRow(page, 'task-drag-handle', 0, 2);
   await expect(taskRows).toHaveText(['Shoot', 'Retouch', 'Layout']);
   await phone.relaunchApp();
   await phone.pressButton(/Send invoice/);

@@ -4,11 +4,22 @@ import {advanceTime} from './renderApp';
 
 const SETTLE_DURATION_MS = 300;
 
+/** Returns the strings rendered outside a Text. A phone reports each as an error, and the test renderer does not. */
+function findBareStrings(node) {
+  if (typeof node === 'string') {
+    return [node];
+  }
+  return node.type === 'Text'
+    ? []
+    : (node.children ?? []).flatMap(findBareStrings);
+}
+
 /** Presses the control with `role` and accessible `name`, a string or a RegExp. */
 export async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, {name}));
   await advanceTime(0);
   await advanceTime(SETTLE_DURATION_MS);
+  expect(findBareStrings(screen.toJSON())).toEqual([]);
 }
 
 export function pressButton(name) {

@@ -16,6 +16,7 @@ async function installDataset(services, datasetName) {
     isReadFailing: false,
     isWriteFailing: false,
   });
+  services.billing.state.update({connection: 'online'});
   const collections = DATASET_BUILDERS[datasetName](
     getToday(),
     services.device.getLanguage(),

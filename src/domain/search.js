@@ -1,7 +1,7 @@
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 
 /** Returns `text` without differences of case, width or kana script. */
-function normalizeSearchText(text) {
+export function normalizeSearchText(text) {
   return text
     .normalize('NFKC')
     .toLowerCase()
@@ -17,7 +17,7 @@ export function createSearchIndex(items, getText) {
   return items.map(item => ({item, text: normalizeSearchText(getText(item))}));
 }
 
-/** Returns the items of `searchIndex` whose text contains every word of `query`. */
+/** Returns the items whose text contains every word of `query`. An entry of `searchIndex` is `{item, text}`, with normalized text. */
 export function searchItems(searchIndex, query) {
   const words = normalizeSearchText(query).trim().split(/\s+/);
   return searchIndex

@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useCallback, useRef} from 'react';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
@@ -6,11 +6,14 @@ const DOUBLE_TAP_INTERVAL_MS = 300;
 export function usePressThrottle() {
   const lastPressTime = useRef(-Infinity);
 
-  return onPress => () => {
-    const now = performance.now();
-    if (now - lastPressTime.current >= DOUBLE_TAP_INTERVAL_MS) {
-      lastPressTime.current = now;
-      onPress();
-    }
-  };
+  return useCallback(
+    onPress => () => {
+      const now = performance.now();
+      if (now - lastPressTime.current >= DOUBLE_TAP_INTERVAL_MS) {
+        lastPressTime.current = now;
+        onPress();
+      }
+    },
+    [],
+  );
 }

@@ -2,6 +2,7 @@ import {format} from 'date-fns/format';
 import {enUS} from 'date-fns/locale/en-US';
 import {ja} from 'date-fns/locale/ja';
 import {countDaysBetween, toCalendarDate, toLocalNoon} from '~domain/dates';
+import {getYear} from '~domain/periods';
 import {i18n} from './i18n';
 
 const DATE_LOCALES = {en: enUS, ja};
@@ -42,7 +43,7 @@ export function createFormatters(language, today) {
   }
 
   function isThisYear(date) {
-    return date.slice(0, 4) === today.slice(0, 4);
+    return getYear(date) === getYear(today);
   }
 
   /** Formats `date` as "22 Jan", adding the year if it is not the current one. */

@@ -23,7 +23,6 @@ function isLongTitle(title) {
 function Titles({title, subtitle, isCompact}) {
   return (
     <>
-      {' '}
       <AppText
         variant={isCompact ? 'section' : 'title'}
         color="headerText"

@@ -1,13 +1,9 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useContext, useId, useLayoutEffect} from 'react';
 import {Keyboard} from 'react-native';
 import {OverlayContext} from './OverlayProvider';
 
-/**
- * Shows `children` above the app while it is mounted. `placement` is 'bottom' or 'center'.
- * The children render under OverlayProvider, so they see the root navigator and not the screen's,
- * and they stay mounted during the exit animation.
- */
-export function Overlay({placement, label, onDismiss, children}) {
+function RegisteredLayer({placement, label, onDismiss, children}) {
   const {showLayer, closeLayer} = useContext(OverlayContext);
   const id = useId();
 
@@ -21,4 +17,14 @@ export function Overlay({placement, label, onDismiss, children}) {
   }, [closeLayer, id]);
 
   return null;
+}
+
+/**
+ * Shows `children` above the app while it is mounted and its screen is focused.
+ * `placement` is 'bottom' or 'center'.
+ * The children render under OverlayProvider, so they see the root navigator and not the screen's,
+ * and they stay mounted during the exit animation.
+ */
+export function Overlay(overlayProps) {
+  return useIsFocused() ? <RegisteredLayer {...overlayProps} /> : null;
 }
