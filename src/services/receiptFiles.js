@@ -2,9 +2,9 @@ import noop from 'lodash/noop';
 import {RECEIPT_PATH_PATTERN} from '~domain/schemas/expense';
 import {createId} from './createRecord';
 
-const RECEIPT_DIRECTORY = 'receipts';
+export const RECEIPT_DIRECTORY = 'receipts';
 
-function toAbsolutePath(fileSystem, relativePath) {
+export function toAbsolutePath(fileSystem, relativePath) {
   return `${fileSystem.documentDirectory}/${relativePath}`;
 }
 
