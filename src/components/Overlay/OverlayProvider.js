@@ -1,8 +1,14 @@
-import {createContext, useMemo, useState} from 'react';
+import {createContext, useContext, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {OverlayLayer} from './OverlayLayer';
 
 export const OverlayContext = createContext(null);
+const HasOverlayContext = createContext(false);
+
+/** Returns whether a sheet or dialog is open. */
+export function useHasOverlay() {
+  return useContext(HasOverlayContext);
+}
 
 /**
  * Draws sheets and dialogs above `children`, in the app's own view tree. React Native's Modal is
@@ -40,7 +46,9 @@ export function OverlayProvider({children}) {
         collapsable={false}
         accessibilityElementsHidden={Boolean(topLayer)}
         importantForAccessibility={topLayer ? 'no-hide-descendants' : 'auto'}>
-        {children}
+        <HasOverlayContext value={layers.length > 0}>
+          {children}
+        </HasOverlayContext>
       </View>
       {layers.map(layer => (
         <OverlayLayer
