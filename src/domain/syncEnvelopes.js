@@ -1,10 +1,9 @@
 /** An envelope is a record as `POST /sync` carries it: the fields that the server reads, around opaque `data`. */
-import groupBy from 'lodash/groupBy';
-import mapValues from 'lodash/mapValues';
 import partition from 'lodash/partition';
 import takeWhile from 'lodash/takeWhile';
 import {z} from 'zod';
 import {
+  createEmptyCollections,
   FORMAT_VERSION,
   isLiveRecord,
   PARENT_REFERENCES,
@@ -13,7 +12,7 @@ import {
 import {parseRecord} from './schemas/record';
 
 const MAX_PUSH_RECORD_COUNT = 1000;
-// A UTF-16 code unit takes at most 3 bytes in UTF-8, which keeps a request under the server's 4 MB.
+// A UTF-16 code unit takes at most 3 bytes in UTF-8, which keeps a request under 4 MB.
 const MAX_PUSH_JSON_LENGTH = 1300000;
 
 const pageSchema = z.object({
@@ -88,8 +87,9 @@ export function hasNewerFormat(envelopes) {
 /** Returns `{userId, cursor, hasMore, batch}` for the response `body` of `POST /sync`. Throws ZodError if any record is invalid. */
 export function parseSyncPage(body) {
   const {userId, cursor, hasMore} = pageSchema.parse(body);
-  const batch = mapValues(groupBy(body.records, 'type'), envelopes =>
-    envelopes.map(unwrapRecord),
-  );
+  const batch = createEmptyCollections();
+  for (const envelope of body.records) {
+    batch[envelope.type].push(unwrapRecord(envelope));
+  }
   return {userId, cursor, hasMore, batch};
 }

@@ -27,7 +27,7 @@ export const acknowledgePush = createAction('records/acknowledgePush');
 /** Applies a complete pull, `{batch, cursor, placeholderNames}`, keeping the remote timestamps. */
 export const mergeRemoteRecords = createAction('records/mergeRemoteRecords');
 
-/** Makes the next sync exchange every record with the user whose id is the payload, or with any user if it is null. */
+/** Makes the next sync exchange every record with whichever account is signed in. */
 export const restartSync = createAction('records/restartSync');
 
 /** Returns the slice state of a phone that holds `collections` and has never synced. */
@@ -108,7 +108,7 @@ export function recordsReducer(state = initialState, {type, payload}) {
       };
     }
     case restartSync.type:
-      return {...createRecordsState(state.collections), userId: payload};
+      return createRecordsState(state.collections);
     default:
       return state;
   }
