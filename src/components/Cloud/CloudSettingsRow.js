@@ -1,3 +1,44 @@
+import {useNavigation} from '@react-navigation/native';
+import Cloud from 'lucide-react-native/icons/cloud';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import {useTranslation} from 'react-i18next';
+import {ListRow, StatusChip} from '~components/Common';
+import {useFormatters} from '~hooks/useFormatters';
+import {useIsPro} from '~hooks/useIsPro';
+import {useCloudSettings, useSyncFailure} from '~hooks/useSync';
+
+/** It opens the cloud screen without Pro too, where cloud data can still be deleted. */
 export function CloudSettingsRow() {
-  return null;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {formatTimestamp} = useFormatters();
+  const isPro = useIsPro();
+  const hasFailed = useSyncFailure() !== null;
+  const {lastSyncAt, lastBackupAt} = useCloudSettings();
+
+  function getSubtitle() {
+    if (!isPro) {
+      return t('cloud.benefit');
+    }
+    if (hasFailed) {
+      return t('cloud.syncFailed');
+    }
+    if (lastSyncAt === null && lastBackupAt === null) {
+      return t('cloud.notBackedUp');
+    }
+    return (lastSyncAt ?? 0) > (lastBackupAt ?? 0)
+      ? t('cloud.lastSync', {time: formatTimestamp(lastSyncAt)})
+      : t('cloud.lastBackup', {time: formatTimestamp(lastBackupAt)});
+  }
+
+  return (
+    <ListRow
+      icon={hasFailed ? CloudAlert : Cloud}
+      tone={hasFailed ? 'orange' : 'slate'}
+      title={t('cloud.title')}
+      subtitle={getSubtitle()}
+      trailing={isPro ? undefined : <StatusChip tone="orange" label="Pro" />}
+      onPress={() => navigation.navigate('Cloud')}
+    />
+  );
 }

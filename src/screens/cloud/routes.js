@@ -1,1 +1,3 @@
-export const cloudRoutes = {};
+import {CloudScreen} from './CloudScreen';
+
+export const cloudRoutes = {stackScreens: {Cloud: CloudScreen}};
