@@ -1,5 +1,6 @@
 const assert = require('node:assert/strict');
 const {randomBytes} = require('node:crypto');
+const {once} = require('node:events');
 const {test} = require('node:test');
 const {
   assertError,
@@ -139,6 +140,21 @@ describeContract('receipts', server => {
 
     assert.equal(status, 204);
     assert.equal(String(await client.getBody('/receipts/a')), 'first');
+  });
+
+  test('keeps no part of an upload whose connection closes', async () => {
+    const client = server.createClient();
+    const {headers, body} = await encodeMultipart({file: 'x'.repeat(1000)});
+    const request = client.openRequest('PUT', '/receipts/a', headers);
+    request.write(body.subarray(0, 600));
+    const [incomingRequest] = await once(server.app.server, 'request');
+    await once(incomingRequest, 'resume');
+
+    request.destroy();
+    await Promise.all([once(request, 'error'), once(incomingRequest, 'error')]);
+    await client.uploadFile('/receipts/a', 'retry');
+
+    assert.equal(String(await client.getBody('/receipts/a')), 'retry');
   });
 
   test('accepts concurrent uploads of one id', async () => {

@@ -149,6 +149,17 @@ describe('production entry point', () => {
     });
   }
 
+  test('purges expired tombstones when it starts', async context => {
+    const {client} = await startProduction(context);
+    await client.pushRecords([buildRecord({id: 'expired', deletedAt: 1})]);
+
+    const {server: laterServer} = await startProduction(context);
+    await laterServer.stopProcess();
+
+    const records = await client.pullRecords();
+    assert.equal(records.find(({id}) => id === 'expired').data, null);
+  });
+
   test('logs no token, file or record content, even from a database error', async context => {
     const {server, client} = await startProduction(context);
     const data = {memo: 'SECRET-memo'};
