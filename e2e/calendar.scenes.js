@@ -37,6 +37,8 @@ defineScenes('calendar days', async ({phone, t, dataset, captureScene}) => {
   await pressDate(phone, '2027-01-01', 'monthAndYear');
   await phone.pressButton(t('calendar.arrows.previous.year'));
   await captureScene('calendar-month-picker');
+  await phone.pressControl('radio', /September|10月/);
+  await captureScene('calendar-longest-title');
 });
 
 defineScenes('calendar actions', async ({phone, t, dataset, captureScene}) => {

@@ -100,6 +100,20 @@ test('an item opens its project, and Back returns to the same day', async ({
   await expect(phone.getControl('heading', 'Friday, 22 January')).toBeVisible();
 });
 
+test('on a small phone, tapping a day scrolls its first item into view', async ({
+  phone,
+  page,
+}) => {
+  await page.setViewportSize({width: 320, height: 640});
+  await openSampleCalendar(phone);
+
+  await getDay(phone, '18 January').click();
+
+  await expect(phone.getControl('checkbox', 'Send first draft')).toBeInViewport(
+    {ratio: 1},
+  );
+});
+
 test('Undo returns a moved task to its day', async ({phone}) => {
   await openSampleCalendar(phone);
   await getDay(phone, '18 January').click();

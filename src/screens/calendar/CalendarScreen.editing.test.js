@@ -37,6 +37,18 @@ describe('ticking a task', () => {
   });
 });
 
+test('a double tap on an overdue task does not tick the one that moves up', async () => {
+  await openCalendar({
+    tasks: [{dueDate: '2027-01-04'}, {title: 'Proofs', dueDate: '2027-01-05'}],
+  });
+  await pressButton(/2 items overdue/);
+
+  fireEvent.press(getTaskCheckbox());
+  await pressControl('checkbox', 'Proofs');
+
+  expect(screen.getByRole('checkbox', {name: 'Proofs'})).not.toBeChecked();
+});
+
 describe('the project’s next step', () => {
   test('finishes the item', async () => {
     await openCalendar({project: {deliveryDate: TODAY}});
@@ -176,7 +188,7 @@ describe('adding on a day', () => {
   test('without an active project, Add task leads to the project form', async () => {
     await openCalendar({project: {status: 'completed'}});
 
-    await chooseToAdd(/Add the project first/);
+    await chooseToAdd(/Add the project it belongs to first/);
 
     expect(
       screen.getByRole('heading', {name: 'New project'}),

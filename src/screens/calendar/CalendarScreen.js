@@ -7,6 +7,7 @@ import {
   useItemsByDate,
   useKindFilter,
 } from '~hooks/useCalendar';
+import {useFirstItemReveal} from '~hooks/useFirstItemReveal';
 import {AddItemSheet} from './components/AddItemSheet';
 import {CalendarHeader} from './components/CalendarHeader';
 import {DayHeading} from './components/DayHeading';
@@ -25,7 +26,15 @@ export function CalendarScreen() {
   const {selectedDate, month, selectDate, selectMonth} =
     useDateSelection(visibleKinds);
   const [isAdding, setIsAdding] = useState(false);
+  const {listRef, revealFirstItem} = useFirstItemReveal();
 
+  const showDate = useCallback(
+    date => {
+      selectDate(date);
+      revealFirstItem();
+    },
+    [revealFirstItem, selectDate],
+  );
   const startAdding = useCallback(
     date => {
       selectDate(date);
@@ -45,6 +54,7 @@ export function CalendarScreen() {
         onAdd={() => setIsAdding(true)}
       />
       <ItemList
+        ref={listRef}
         items={items}
         header={
           <>
@@ -54,7 +64,7 @@ export function CalendarScreen() {
                 <MonthGrid
                   selectedDate={selectedDate}
                   visibleKinds={visibleKinds}
-                  onPressDate={selectDate}
+                  onPressDate={showDate}
                   onLongPressDate={startAdding}
                 />
               </MonthSwipeArea>

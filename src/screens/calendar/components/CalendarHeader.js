@@ -44,7 +44,7 @@ function MonthButton({month, onPress}) {
             : formatMonth(month)}
         </AppText>
         <View>
-          <ChevronDown size={16} color={palette.headerSecondaryText} />
+          <ChevronDown size={14} color={palette.headerSecondaryText} />
         </View>
       </View>
       <AppText variant="caption" color="headerSecondaryText">
@@ -99,6 +99,6 @@ export function CalendarHeader({month, onSelectMonth, onAdd}) {
 }
 
 const styles = StyleSheet.create({
-  titleRow: {flexDirection: 'row', alignItems: 'center', gap: 2},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: 1},
   title: {flexShrink: 1},
 });

@@ -8,7 +8,7 @@ import {createStylesHook} from '~context/PaletteContext';
 import {toLocalNoon} from '~domain/dates';
 import {findHolidayNames} from '~domain/holidays';
 import {useFormatters} from '~hooks/useFormatters';
-import {HEIGHTS, OPACITIES} from '~theme/metrics';
+import {OPACITIES} from '~theme/metrics';
 
 /** Seven columns leave no room for larger text. */
 export const MAX_GRID_FONT_SCALE = 1.3;
@@ -84,7 +84,7 @@ const useStyles = createStylesHook(palette => ({
     alignSelf: 'stretch',
     alignItems: 'center',
     gap: 2,
-    height: HEIGHTS.touchTarget,
+    height: 46,
     paddingTop: 2,
   },
   circle: {

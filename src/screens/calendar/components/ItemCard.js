@@ -9,7 +9,6 @@ import {isOpenItem} from '~domain/agenda';
 import {useCalendarItemActions} from '~hooks/useCalendarItemActions';
 import {useClient} from '~hooks/useClients';
 import {useFormatters} from '~hooks/useFormatters';
-import {usePressThrottle} from '~hooks/usePressThrottle';
 import {getAgendaItemTitle} from '~translations/agendaText';
 import {ItemStatusRow} from './ItemStatusRow';
 
@@ -24,6 +23,7 @@ function getTitleWithAmount(item, t) {
 /** Takes the fields of an agenda item as props, so that `memo` skips an item that was rebuilt unchanged. */
 export const ItemCard = memo(function ItemCardView({
   isDateShown,
+  throttlePress,
   onMove,
   ...item
 }) {
@@ -31,7 +31,6 @@ export const ItemCard = memo(function ItemCardView({
   const {t} = useTranslation();
   const {formatShortDate} = useFormatters();
   const {advanceProject, toggleTask} = useCalendarItemActions();
-  const throttlePress = usePressThrottle();
   const client = useClient(item.project.clientId);
   const title = getTitleWithAmount(item, t);
   const subtitleParts = [
