@@ -3,11 +3,10 @@ import {createStylesHook, usePalette} from '~context/PaletteContext';
 
 const BAR_HEIGHT = 6;
 
-/** A decorative bar, filled to `ratio` (0 to 1) in `tone` or the primary colour. The figure must also appear as text. */
+/** A decorative bar, filled to `ratio` (0 to 1) in `tone`. The figure must also appear as text. */
 export function RatioBar({ratio, tone}) {
   const styles = useStyles();
-  const palette = usePalette();
-  const backgroundColor = tone ? palette.tones[tone].dot : palette.primary;
+  const backgroundColor = usePalette().tones[tone].dot;
 
   return (
     <View style={styles.track}>

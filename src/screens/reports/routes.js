@@ -1,1 +1,3 @@
-export const reportsRoutes = {};
+import {ReportsScreen} from './ReportsScreen';
+
+export const reportsRoutes = {stackScreens: {Reports: ReportsScreen}};
