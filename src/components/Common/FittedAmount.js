@@ -27,7 +27,11 @@ export function FittedAmount({amount, variant, ...textProps}) {
     <View
       style={styles.container}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      <AppText variant={variant} style={{fontSize}} {...textProps}>
+      <AppText
+        variant={variant}
+        numberOfLines={width ? undefined : 1}
+        style={{fontSize}}
+        {...textProps}>
         {text}
       </AppText>
     </View>
