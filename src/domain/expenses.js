@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
-import {compareDates, getMonth} from './dates';
+import {compareDates} from './dates';
 
 export function sumExpenses(expenses) {
   return sumBy(expenses, 'amount');
@@ -20,22 +20,6 @@ export function groupExpensesByDay(sortedExpenses) {
   return Object.entries(groupBy(sortedExpenses, 'date')).map(
     ([date, expenses]) => ({date, expenses}),
   );
-}
-
-/** Returns `{month, count, total}` for `currentMonth` and for each month that has `expenses`, newest first. */
-export function summarizeExpenseMonths(expenses, currentMonth) {
-  const expensesByMonth = {
-    [currentMonth]: [],
-    ...groupBy(expenses, expense => getMonth(expense.date)),
-  };
-  return Object.keys(expensesByMonth)
-    .sort()
-    .reverse()
-    .map(month => ({
-      month,
-      count: expensesByMonth[month].length,
-      total: sumExpenses(expensesByMonth[month]),
-    }));
 }
 
 /** Returns what is left of `project`'s amount excluding tax after `expenses`. It can be negative. */

@@ -2,7 +2,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 import {
-  selectExpenseMonths,
+  selectExpenseTotalsByMonth,
   selectListMonth,
   selectMonthExpenses,
   selectProjectExpenses,
@@ -14,15 +14,14 @@ import {
   setListCategory,
   setListMonth,
 } from '~redux/slices/expensesSlice';
-import {createSearchTextGetter} from '~translations/expenseText';
-import {useSearch} from './useSearch';
+import {createExpenseSearch} from '~translations/expenseSearch';
 
 export function useMonthExpenseCount(month) {
   return useSelector(state => selectMonthExpenses(state, month).length);
 }
 
-export function useExpenseMonths() {
-  return useSelector(selectExpenseMonths);
+export function useExpenseTotalsByMonth() {
+  return useSelector(selectExpenseTotalsByMonth);
 }
 
 export function useProjectExpenses(projectId) {
@@ -35,11 +34,14 @@ export function useProjectExpenses(projectId) {
 function useExpenseSearch(expenses, query) {
   const {t} = useTranslation();
   const projectsById = useSelector(selectProjectsById);
-  const getSearchText = useMemo(
-    () => createSearchTextGetter(projectsById, t),
+  const searchExpenses = useMemo(
+    () => createExpenseSearch(projectsById, t),
     [projectsById, t],
   );
-  return useSearch(expenses, getSearchText, query);
+  return useMemo(
+    () => (query ? searchExpenses(expenses, query) : expenses),
+    [searchExpenses, expenses, query],
+  );
 }
 
 /**

@@ -1,7 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
+import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
 import {getMonth} from '~domain/dates';
 import {filterExpensesInPeriod} from '~domain/estimates';
-import {sortExpenses, summarizeExpenseMonths} from '~domain/expenses';
+import {sortExpenses, sumExpenses} from '~domain/expenses';
 import {selectChosenMonth} from '~redux/slices/expensesSlice';
 import {selectToday} from '~redux/slices/lifecycleSlice';
 import {selectExpenses} from './recordSelectors';
@@ -33,7 +35,12 @@ export const selectProjectExpenses = createSelector(
     sortExpenses(expenses.filter(expense => expense.projectId === projectId)),
 );
 
-export const selectExpenseMonths = createSelector(
-  [selectExpenses, selectToday],
-  (expenses, today) => summarizeExpenseMonths(expenses, getMonth(today)),
+/** Returns the sum of each month that has expenses, keyed by month. */
+export const selectExpenseTotalsByMonth = createSelector(
+  [selectExpenses],
+  expenses =>
+    mapValues(
+      groupBy(expenses, expense => getMonth(expense.date)),
+      sumExpenses,
+    ),
 );

@@ -1,5 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {getMonth} from '~domain/dates';
+import {setToday} from './lifecycleSlice';
 
 /**
  * The state of the expense screens. It is not persisted. A null `month` follows
@@ -7,7 +8,12 @@ import {getMonth} from '~domain/dates';
  */
 export const expensesSlice = createSlice({
   name: 'expenses',
-  initialState: {month: null, category: null, openFormCount: 0},
+  initialState: {
+    currentMonth: null,
+    month: null,
+    category: null,
+    openFormCount: 0,
+  },
   reducers: {
     setListMonth: (state, {payload}) => {
       state.month = payload;
@@ -28,6 +34,15 @@ export const expensesSlice = createSlice({
     closeExpenseForm: state => {
       state.openFormCount -= 1;
     },
+  },
+  extraReducers: builder => {
+    // An app that stays in memory into a new month must not open on the old one.
+    builder.addCase(setToday, (state, {payload: today}) => {
+      if (state.currentMonth !== getMonth(today)) {
+        state.currentMonth = getMonth(today);
+        state.month = null;
+      }
+    });
   },
   selectors: {
     selectChosenMonth: state => state.month,

@@ -5,9 +5,10 @@ import {
   buildProject,
 } from '~dev/datasets/recordBuilders';
 import {TEST_NOW} from '~test/clock';
-import {renderApp} from '~test/renderApp';
+import {advanceTime, renderApp} from '~test/renderApp';
 import {fillField, openTab, pressButton, pressControl} from '~test/userActions';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
 const project = buildProject({id: 'project-1', title: 'Spring catalogue'});
 const expenses = [
   buildExpense({
@@ -82,6 +83,25 @@ test('steps back across the year end', async () => {
 
   expect(screen.getByText('December 2026')).toBeOnTheScreen();
   expect(listVisibleMemos()).toEqual(['Taxi']);
+});
+
+test('jumps to a month from the year’s totals', async () => {
+  await renderExpenses();
+
+  await pressButton(/January 2027/);
+  await pressButton('Previous year');
+  await pressControl('radio', 'December 2026, ¥3,400');
+
+  expect(listVisibleMemos()).toEqual(['Taxi']);
+});
+
+test('moves to a new month when it begins', async () => {
+  await renderExpenses();
+  await pressButton('Previous month');
+
+  await advanceTime(17 * DAY_MS);
+
+  expect(screen.getByText('February 2027')).toBeOnTheScreen();
 });
 
 test('an empty month offers to add an expense', async () => {

@@ -1,34 +1,25 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {OptionSheet} from '~components/Common';
+import {MonthPickerSheet} from '~components/Period/MonthPickerSheet';
 import {PeriodSwitcher} from '~components/Period/PeriodSwitcher';
 import {getMonth, MAX_DATE, MIN_DATE, shiftMonth} from '~domain/dates';
 import {formatYen} from '~domain/money';
-import {useExpenseMonths} from '~hooks/useExpenses';
+import {useExpenseTotalsByMonth} from '~hooks/useExpenses';
 import {useFormatters} from '~hooks/useFormatters';
 
-function MonthSheet({value, onSelect, onClose}) {
+function MonthSheet(sheetProps) {
   const {t} = useTranslation();
-  const {formatMonth} = useFormatters();
-  const options = useExpenseMonths().map(({month, count, total}) => ({
-    value: month,
-    label: formatMonth(month),
-    description: `${t('expenses.count', {count})} · ${formatYen(total)}`,
-  }));
-
+  const totalsByMonth = useExpenseTotalsByMonth();
   return (
-    <OptionSheet
-      title={t('expenses.chooseMonth')}
-      subtitle={t('common.estimateNotice')}
-      options={options}
-      value={value}
-      onSelect={onSelect}
-      onClose={onClose}
+    <MonthPickerSheet
+      subtitle={t('expenses.monthTotals')}
+      getMonthAmount={month => totalsByMonth[month] ?? 0}
+      {...sheetProps}
     />
   );
 }
 
-/** Steps through the months. A press on `month` itself lists the months that have expenses. */
+/** Steps through the months. A press on `month` itself shows a year of months with their totals. */
 export function MonthSwitcher({month, total, onChange}) {
   const {t} = useTranslation();
   const {formatMonth} = useFormatters();
@@ -49,7 +40,7 @@ export function MonthSwitcher({month, total, onChange}) {
       />
       {isSheetOpen && (
         <MonthSheet
-          value={month}
+          month={month}
           onSelect={onChange}
           onClose={() => setIsSheetOpen(false)}
         />

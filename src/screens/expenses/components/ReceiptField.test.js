@@ -1,9 +1,10 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {buildExpense} from '~dev/datasets/recordBuilders';
 import {createFakeServices} from '~dev/fakes/createFakeServices';
 import {createMemoryDisk} from '~dev/fakes/memoryDisk';
 import receiptPhoto from '~dev/fakes/receiptPhoto.json';
 import {listReceiptPaths} from '~services/receiptFiles';
+import {reenterForeground} from '~test/lifecycle';
 import {advanceTime, renderApp} from '~test/renderApp';
 import {fillField, openTab, pressButton} from '~test/userActions';
 
@@ -21,12 +22,6 @@ async function renderFilledForm(options) {
 async function saveWithReceipt() {
   await pressButton('Take photo');
   await pressButton('Save expense');
-}
-
-async function leaveAndReturn({device}) {
-  await act(async () => device.state.update({isForeground: false}));
-  await act(async () => device.state.update({isForeground: true}));
-  await advanceTime(1000);
 }
 
 function getExpenseRow() {
@@ -94,7 +89,7 @@ test('an unsaved photo survives the cleanup on returning to the app', async () =
   const services = await renderFilledForm();
   await pressButton('Take photo');
 
-  await leaveAndReturn(services);
+  await reenterForeground(services);
 
   expect(await listReceiptPaths(services.fileSystem)).toHaveLength(1);
 });
@@ -105,7 +100,7 @@ test('the photo of a discarded form is cleaned up', async () => {
   await pressButton('Close');
   await pressButton('Discard');
 
-  await leaveAndReturn(services);
+  await reenterForeground(services);
 
   expect(await listReceiptPaths(services.fileSystem)).toEqual([]);
 });
@@ -120,7 +115,7 @@ test('an expense restored after its purge shows its receipt', async () => {
   await pressButton(/Paper/);
   await pressButton('Delete expense');
   jest.setSystemTime(new Date('2027-03-01T09:00:00+09:00'));
-  await leaveAndReturn(services);
+  await reenterForeground(services);
 
   await openTab('Settings');
   await pressButton(/Manual/);
