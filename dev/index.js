@@ -2,6 +2,7 @@
 import {AppRegistry} from 'react-native';
 import {App} from '~App';
 import {createNativeServices} from '~native/createNativeServices';
+import {registerNotificationHandlers} from '~native/notifications';
 import {name as appName} from '../app.json';
 import {DEV_CONFIG} from './devConfig';
 import {createFakeBillingService} from './fakes/fakeBillingService';
@@ -13,4 +14,5 @@ const services = {
   cloudAccount: createFakeCloudAccount(),
 };
 
+registerNotificationHandlers();
 AppRegistry.registerComponent(appName, () => () => <App services={services} />);

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {MonthPickerSheet} from '~components/Period/MonthPickerSheet';
 import {PeriodSwitcher} from '~components/Period/PeriodSwitcher';
 import {getMonth, MAX_DATE, MIN_DATE, shiftMonth} from '~domain/dates';
-import {formatYen} from '~domain/money';
 import {useExpenseTotalsByMonth} from '~hooks/useExpenses';
 import {useFormatters} from '~hooks/useFormatters';
 
