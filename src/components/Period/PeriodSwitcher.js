@@ -1,25 +1,14 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
-import {AppText, FittedAmount, IconButton, Touchable} from '~components/Common';
+import {AppText, FittedAmount, Touchable} from '~components/Common';
 import {usePalette} from '~context/PaletteContext';
+import {PeriodArrow} from './PeriodArrow';
 
 /**
- * A period's `label` and `amount` between Previous and Next buttons, for a child of ScreenHeader.
+ * The `label` and `amount` of `period` between the arrows that change it, for a child of ScreenHeader.
  * With `onPress`, the label and amount are a button too.
  */
-export function PeriodSwitcher({
-  label,
-  amount,
-  previousLabel,
-  nextLabel,
-  hasPrevious = true,
-  hasNext = true,
-  onPrevious,
-  onNext,
-  onPress,
-}) {
+export function PeriodSwitcher({period, label, amount, onChange, onPress}) {
   const palette = usePalette();
   const summary = (
     <>
@@ -46,12 +35,11 @@ export function PeriodSwitcher({
 
   return (
     <View style={styles.switcher}>
-      <IconButton
-        icon={ChevronLeft}
-        label={previousLabel}
+      <PeriodArrow
+        direction="previous"
+        period={period}
         variant="header"
-        isDisabled={!hasPrevious}
-        onPress={onPrevious}
+        onChange={onChange}
       />
       {onPress ? (
         <Touchable
@@ -65,12 +53,11 @@ export function PeriodSwitcher({
           {summary}
         </View>
       )}
-      <IconButton
-        icon={ChevronRight}
-        label={nextLabel}
+      <PeriodArrow
+        direction="next"
+        period={period}
         variant="header"
-        isDisabled={!hasNext}
-        onPress={onNext}
+        onChange={onChange}
       />
     </View>
   );

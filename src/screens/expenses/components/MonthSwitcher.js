@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MonthPickerSheet} from '~components/Period/MonthPickerSheet';
 import {PeriodSwitcher} from '~components/Period/PeriodSwitcher';
-import {getMonth, MAX_DATE, MIN_DATE, shiftMonth} from '~domain/dates';
 import {useExpenseTotalsByMonth} from '~hooks/useExpenses';
 import {useFormatters} from '~hooks/useFormatters';
 
@@ -27,14 +26,10 @@ export function MonthSwitcher({month, total, onChange}) {
   return (
     <>
       <PeriodSwitcher
+        period={month}
         label={formatMonth(month)}
         amount={total}
-        previousLabel={t('expenses.previousMonth')}
-        nextLabel={t('expenses.nextMonth')}
-        hasPrevious={month > getMonth(MIN_DATE)}
-        hasNext={month < getMonth(MAX_DATE)}
-        onPrevious={() => onChange(shiftMonth(month, -1))}
-        onNext={() => onChange(shiftMonth(month, 1))}
+        onChange={onChange}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

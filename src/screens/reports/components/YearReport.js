@@ -37,14 +37,10 @@ export function YearReport() {
         subtitle={t('reports.subtitle')}
         onExport={() => setIsExportOpen(true)}>
         <PeriodSwitcher
+          period={year}
           label={t('reports.yearProfit', {year})}
           amount={profit}
-          previousLabel={t('calendar.arrows.previous.year')}
-          nextLabel={t('calendar.arrows.next.year')}
-          hasPrevious={isSupportedPeriod(shiftPeriod(year, -1))}
-          hasNext={isSupportedPeriod(shiftPeriod(year, 1))}
-          onPrevious={() => selectYear(shiftPeriod(year, -1))}
-          onNext={() => selectYear(shiftPeriod(year, 1))}
+          onChange={selectYear}
         />
       </ReportsHeader>
       <VirtualList
