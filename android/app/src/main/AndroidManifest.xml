@@ -22,7 +22,7 @@
         android:usesCleartextTraffic="${usesCleartextTraffic}"
         tools:replace="android:supportsRtl">
 
-        <!-- With adjustResize, React Native reports the keyboard's top edge to KeyboardAvoidingView. -->
+        <!-- With adjustResize, React Native reports the keyboard's top edge to KeyboardPaddedView. -->
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|layoutDirection|locale|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
