@@ -3,9 +3,9 @@ const NARROW_CHARACTERS = " !'(),-./:;I[]fijlrt|";
 const FULL_WIDTH_ASCII_CHARACTERS = '%@MWmw';
 const EMOJI_PATTERN = /\p{Extended_Pictographic}/u;
 
-// A Latin word or one other character, with the brackets and punctuation that must not be split from it (禁則処理).
+// A Latin word, the honorific 御中 or one other character, with the brackets and punctuation that must not be split from it (禁則処理).
 const UNBREAKABLE_RUN_PATTERN =
-  /[（「『【]*(?:[!-~¡-ɏ]+|\S)[\p{M}、。，．）」』】ー！？ﾞﾟ]*|\s/gu;
+  /[（「『【]*(?:[!-~¡-ɏ]+|御中|\S)[\p{M}、。，．）」』】ー！？ﾞﾟ]*|\s/gu;
 
 function estimateCharacterWidth(character) {
   if (character > '~') {
@@ -51,7 +51,7 @@ function wrapParagraph(paragraph, maxWidth) {
   return lines.map(line => line.trimEnd());
 }
 
-/** Returns `text` as lines of at most `maxWidth` em, keeping its own line breaks. Empty text has no lines. */
+/** Returns `text` as lines of at most `maxWidth` em (2 or more), keeping its own line breaks. Empty text has no lines. */
 export function wrapText(text, maxWidth) {
   if (text === '') {
     return [];

@@ -28,6 +28,10 @@ test('does not end a line with an opening bracket', () => {
   expect(wrapText('企画「案」', 3)).toEqual(['企画', '「案」']);
 });
 
+test('does not split the honorific', () => {
+  expect(wrapText('青葉 御中', 4)).toEqual(['青葉', '御中']);
+});
+
 test('counts a surrogate pair as one character', () => {
   expect(wrapText('𠮷𠮷𠮷𠮷', 3)).toEqual(['𠮷𠮷𠮷', '𠮷']);
 });

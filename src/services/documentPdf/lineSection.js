@@ -6,7 +6,7 @@ import {CELL_PADDING, HEIGHTS, renderTextLines, WIDTHS} from './pageLayout';
 
 const COLUMNS = ['description', 'quantity', 'unitPrice', 'taxRate', 'amount'];
 
-const MIN_ROW_COUNT = 6;
+const MIN_ROW_COUNT = 10;
 
 const BLANK_ROW = {
   height: HEIGHTS.cell,
