@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -12,9 +11,19 @@ import {ThemedNavigationContainer} from '~routes/ThemedNavigationContainer';
 import {LaunchGate} from '~screens/launch/LaunchGate';
 import {i18n} from '~translations/i18n';
 
+const storesByServices = new WeakMap();
+
+/** Android remounts App when it recreates the activity, and two stores must never write to one database. */
+function getStore(services) {
+  if (!storesByServices.has(services)) {
+    storesByServices.set(services, createAppStore(services));
+  }
+  return storesByServices.get(services);
+}
+
 /** The whole app. It reaches the device only through `services`. */
 export function App({services}) {
-  const [store] = useState(() => createAppStore(services));
+  const store = getStore(services);
 
   return (
     <ServicesContext value={services}>
