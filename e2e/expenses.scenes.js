@@ -25,10 +25,11 @@ defineScenes('expense list', async ({phone, t, dataset, captureScene}) => {
   await phone.fillField(t('expenses.searchPlaceholder'), 'zzz');
   await captureScene('expenses-no-results');
   await phone.pressButton(t('common.closeSearch'));
-  await phone.pressButton(t('expenses.nextMonth'));
-  await captureScene('expenses-empty');
   await phone.pressControl('radio', t('expenses.categories.transport'));
+  await phone.pressButton(t('calendar.arrows.next.month'));
   await captureScene('expenses-filter-empty');
+  await phone.pressButton(t('expenses.clearFilter'));
+  await captureScene('expenses-empty');
 });
 
 defineScenes(

@@ -51,7 +51,10 @@ export function useExpenseForm({expenseId, projectId = null}) {
 
   async function saveValues(values) {
     // iOS closes its picker before it has loaded the photo, so Save can be pressed first.
-    await receiptPicker.waitForPick();
+    // If that photo then fails, the form stays open to say so, and the next Save goes through.
+    if ((await receiptPicker.waitForPick()) === 'failed') {
+      return undefined;
+    }
     const receiptPath = form.getValues('receiptPath');
     const batch = commitChange(saveExpense(expense, {...values, receiptPath}));
     return batch?.expense[0];

@@ -1,4 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
+import {Keyboard} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useServices} from '~context/ServicesContext';
 import {selectReceiptRevision} from '~redux/slices/cloudSlice';
@@ -7,7 +8,7 @@ import {findReceiptUri} from '~services/receiptFiles';
 
 /**
  * Picks a photo into the `receiptPath` field of `form`. `status` is null, 'picking' or the
- * last status of `pickReceipt`. `waitForPick()` resolves once no pick is running.
+ * last status of `pickReceipt`. `waitForPick()` resolves to the status of the running pick, if any.
  */
 export function useReceiptPicker(form) {
   const dispatch = useDispatch();
@@ -15,6 +16,7 @@ export function useReceiptPicker(form) {
   const runningPick = useRef(null);
 
   async function runPick(source) {
+    Keyboard.dismiss();
     setStatus('picking');
     const result = await dispatch(pickReceipt(source));
     if (result.receiptPath) {
@@ -22,6 +24,7 @@ export function useReceiptPicker(form) {
     }
     setStatus(result.status);
     runningPick.current = null;
+    return result.status;
   }
 
   function startPick(source) {

@@ -1,29 +1,26 @@
-import memoize from 'lodash/memoize';
-import {formatYen} from '~domain/money';
+import {EXPENSE_CATEGORIES} from '~domain/schemas/expense';
 import {normalizeSearchText, searchItems} from '~domain/search';
 
 /**
- * Returns `searchExpenses(expenses, query)`, which matches the memo, category, project, and the amount with
- * or without separators. It normalizes each text once, because a search covers thousands of expenses.
+ * Returns `searchExpenses(expenses, query)`, which matches the memo, category, project and amount.
+ * It indexes each expense once, so an edit during a search does not index thousands of them again.
  */
 export function createExpenseSearch(projectsById, t) {
-  const getCategoryText = memoize(category =>
-    normalizeSearchText(t(`expenses.categories.${category}`)),
-  );
-  const getProjectText = memoize(projectId =>
-    normalizeSearchText(projectsById.get(projectId)?.title ?? ''),
+  const categoryLabels = Object.fromEntries(
+    EXPENSE_CATEGORIES.map(category => [
+      category,
+      t(`expenses.categories.${category}`),
+    ]),
   );
   const entriesByExpense = new WeakMap();
 
   function getIndexEntry(expense) {
     if (!entriesByExpense.has(expense)) {
-      const text = [
-        normalizeSearchText(expense.memo),
-        getCategoryText(expense.category),
-        getProjectText(expense.projectId),
-        `¥${expense.amount}円`,
-        `${formatYen(expense.amount)}円`,
-      ].join(' ');
+      const {memo, category, projectId, amount} = expense;
+      const projectTitle = projectsById.get(projectId)?.title ?? '';
+      const text = normalizeSearchText(
+        `${memo} ${categoryLabels[category]} ${projectTitle} ¥${amount}円`,
+      );
       entriesByExpense.set(expense, {item: expense, text});
     }
     return entriesByExpense.get(expense);

@@ -159,17 +159,30 @@ test('a new photo is not discarded without a question', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-test('Save waits for a photo that is still loading', async () => {
-  const {imagePicker} = await renderFilledForm();
-  const pickResult = await imagePicker.pickImage('library');
-  imagePicker.pickImage = () =>
-    new Promise(resolve => setTimeout(() => resolve(pickResult), 5000));
+describe('Save while the photo is still loading', () => {
+  async function saveDuringPick(imagePicker, pickResult) {
+    imagePicker.pickImage = () =>
+      new Promise(resolve => setTimeout(() => resolve(pickResult), 5000));
+    await pressButton('Choose photo');
+    await pressButton('Save expense');
+    await advanceTime(5000);
+  }
 
-  await pressButton('Choose photo');
-  await pressButton('Save expense');
-  await advanceTime(5000);
+  test('waits for the photo', async () => {
+    const {imagePicker} = await renderFilledForm();
 
-  expect(getExpenseRow()).toHaveTextContent(/Receipt/);
+    await saveDuringPick(imagePicker, await imagePicker.pickImage('library'));
+
+    expect(getExpenseRow()).toHaveTextContent(/Receipt/);
+  });
+
+  test('says so if the photo then fails', async () => {
+    const {imagePicker} = await renderFilledForm();
+
+    await saveDuringPick(imagePicker, {status: 'failed'});
+
+    expect(screen.getByText(/could not be added/)).toBeOnTheScreen();
+  });
 });
 
 test.each([

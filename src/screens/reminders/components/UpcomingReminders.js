@@ -20,6 +20,7 @@ export function UpcomingReminders() {
   const navigation = useNavigation();
   const {t} = useTranslation();
   const {reminders, hasScheduleError, retryScheduling} = useUpcomingReminders();
+  const hasReminders = reminders.length > 0;
 
   if (hasScheduleError) {
     return (
@@ -34,7 +35,10 @@ export function UpcomingReminders() {
   }
   return (
     <>
-      <SectionHeading title={t('reminders.upcomingHeading')} />
+      <SectionHeading
+        title={t('reminders.upcomingHeading')}
+        detail={hasReminders && t('reminders.upcomingCondition')}
+      />
       <RowCard>
         {reminders
           .slice(0, MAX_ROW_COUNT)
@@ -48,7 +52,7 @@ export function UpcomingReminders() {
               onPress={() => navigation.navigate('ProjectDetail', {projectId})}
             />
           ))}
-        {reminders.length === 0 && (
+        {!hasReminders && (
           <ListRow
             icon={CalendarCheck}
             title={t('reminders.emptyTitle')}
@@ -56,7 +60,7 @@ export function UpcomingReminders() {
           />
         )}
       </RowCard>
-      {reminders.length > 0 && <EstimateNotice />}
+      {hasReminders && <EstimateNotice />}
     </>
   );
 }
