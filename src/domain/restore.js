@@ -19,6 +19,7 @@ export function isEmptyStore(collections) {
 function listChangedFields(currentRecord, restoredRecord) {
   return Object.keys(restoredRecord).filter(
     field =>
+      currentRecord[field] !== restoredRecord[field] &&
       !isEqual(currentRecord[field], restoredRecord[field]) &&
       !TIMESTAMP_FIELDS.includes(field),
   );
@@ -53,7 +54,7 @@ function isIssuedDocument(document) {
   return document.status !== 'draft';
 }
 
-/** Returns what the user confirms before `restored` replaces `current`. */
+/** Returns what the user confirms before `restored` replaces `current`. `projectsById` holds the live projects of both. */
 export function buildRestorePreview(current, restored) {
   const diff = diffCollections(current, restored);
   const issuedEntries = [...diff.changed, ...diff.removed].filter(
@@ -65,6 +66,9 @@ export function buildRestorePreview(current, restored) {
     hasChanges: Object.values(diff).some(entries => entries.length > 0),
     issuedDocumentCount: issuedEntries.length,
     recordCounts: countLiveRecords(restored),
+    projectsById: indexById(
+      [...current.project, ...restored.project].filter(isLiveRecord),
+    ),
   };
 }
 

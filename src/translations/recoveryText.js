@@ -62,17 +62,17 @@ export function getRecordName(t, {type, record}) {
 
 /** Describes non-empty diff `entries` as "Project: Spring catalogue, and 2 more". */
 export function summarizeEntries(t, entries) {
-  const [firstEntry] = entries;
+  const namedEntry = entries.find(({type}) => type === 'project') ?? entries[0];
   const key = entries.length > 1 ? 'recovery.entryAndMore' : 'recovery.entry';
   return t(key, {
-    type: t(`recovery.types.${firstEntry.type}`),
-    name: getRecordName(t, firstEntry),
+    type: t(`recovery.types.${namedEntry.type}`),
+    name: getRecordName(t, namedEntry),
     otherCount: entries.length - 1,
   });
 }
 
-/** Describes one diff entry as "Expense · 10 Jan" or "Project · Amount, Status". */
-export function describeEntry(t, {formatShortDate}, entry) {
+/** Describes one diff entry as "Expense · 10 Jan" or "Task · Status · Spring catalogue". `project` is the record's, if it has one. */
+export function describeEntry(t, {formatShortDate}, entry, project) {
   const {type, record, changedFields = []} = entry;
   const date = record.date ?? record.issueDate;
   return joinParts([
@@ -81,6 +81,7 @@ export function describeEntry(t, {formatShortDate}, entry) {
     uniq(changedFields.map(field => getFieldLabel(t, field))).join(
       t('recovery.listSeparator'),
     ),
+    project?.title,
   ]);
 }
 

@@ -117,7 +117,7 @@ export function RestoreSheet({path, subtitle, onRestored, onClose}) {
       {openChangeKind && (
         <ChangeListSheet
           changeKind={openChangeKind}
-          entries={restore.preview.diff[openChangeKind]}
+          preview={restore.preview}
           onClose={() => setOpenChangeKind(null)}
         />
       )}

@@ -6,7 +6,7 @@ import {
   buildProject,
   buildTask,
 } from '~dev/datasets/recordBuilders';
-import {restartSync} from '~redux/slices/recordsSlice';
+import {acknowledgePush} from '~redux/slices/recordsSlice';
 import {persistState} from '~redux/thunks/storageThunks';
 import {createSeededServices, launchStore} from '~test/launchStore';
 import {renderApp} from '~test/renderApp';
@@ -69,6 +69,16 @@ test('lists each changed record with what differs', async () => {
   expect(screen.getByText('Export print data')).toBeOnTheScreen();
 });
 
+test('lists a changed task with its project', async () => {
+  await openSheet(await seedPhone());
+
+  await pressButton(/2 change back/);
+
+  expect(
+    screen.getByText('Task · Status · Spring catalogue'),
+  ).toBeOnTheScreen();
+});
+
 test('warns when a sent document is affected', async () => {
   const document = buildDocument({status: 'sent'});
 
@@ -79,7 +89,7 @@ test('warns when a sent document is affected', async () => {
 
 test('says that other phones change too once this phone has synced', async () => {
   const {store, services} = await launchStore({collections: CURRENT_RECORDS});
-  store.dispatch(restartSync('user-1'));
+  store.dispatch(acknowledgePush({userId: 'user-1', envelopes: []}));
   await store.dispatch(persistState());
 
   await openSheet(services);
