@@ -9,19 +9,13 @@ const VARIABLE_NAMES = {
   googleWebClientId: 'GOOGLE_WEB_CLIENT_ID',
 };
 
-/** Returns the app's configuration from the build's `variables`. Throws if any is missing, or if a URL is not HTTPS. */
+/** Returns the app's configuration from the build's `variables`. Throws if any is missing. */
 export function parseBuildConfig(variables) {
   const missingNames = Object.values(VARIABLE_NAMES).filter(
     name => !variables[name],
   );
   if (missingNames.length > 0) {
     throw new Error(`The build's .env file lacks ${missingNames.join(', ')}`);
-  }
-  const insecureNames = Object.values(VARIABLE_NAMES).filter(
-    name => name.endsWith('_URL') && !variables[name].startsWith('https://'),
-  );
-  if (insecureNames.length > 0) {
-    throw new Error(`${insecureNames.join(', ')} must start with https://`);
   }
   return Object.fromEntries(
     Object.entries(VARIABLE_NAMES).map(([key, name]) => [key, variables[name]]),
