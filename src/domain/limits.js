@@ -1,6 +1,6 @@
 import {getMonth} from './dates';
 import {isActiveProject} from './projectStatus';
-import {applyBatch, isLiveRecord} from './records';
+import {findStoredVersions, isLiveRecord} from './records';
 
 /** The free tier's limits: active projects, clients, and expenses per expense month. */
 export const FREE_LIMITS = {projects: 3, clients: 3, expenses: 10};
@@ -26,11 +26,13 @@ export function countExpensesInMonth(expenses, month) {
  * A count that is already past its limit blocks nothing unless it rises.
  */
 export function findExceededLimit(collections, batch) {
-  const updatedCollections = applyBatch(collections, batch);
-  const isRaisedPastLimit = (limit, type, countRecords) => {
-    const updatedCount = countRecords(updatedCollections[type]);
+  const isRaisedPastLimit = (maxCount, type, countRecords) => {
+    const records = batch[type] ?? [];
+    const storedVersions = findStoredVersions(collections[type], records);
+    const addedCount =
+      countRecords(records) - countRecords([...storedVersions.values()]);
     return (
-      updatedCount > limit && updatedCount > countRecords(collections[type])
+      addedCount > 0 && countRecords(collections[type]) + addedCount > maxCount
     );
   };
 
