@@ -1,5 +1,6 @@
 import {
   NavigationContainerRefContext,
+  useIsFocused,
   useNavigation,
 } from '@react-navigation/native';
 import {useCallback, useContext, useEffect, useState} from 'react';
@@ -16,13 +17,16 @@ export function usePaywallExit(nextRoute) {
   const navigationContainer = useContext(NavigationContainerRefContext);
   const {t} = useTranslation();
   const {showSnackbar} = useFeedback();
+  const isFocused = useIsFocused();
   const isPro = useIsPro();
-  const [wasProOnOpen, setWasProOnOpen] = useState(isPro);
-  if (wasProOnOpen && !isPro) {
-    setWasProOnOpen(false);
+  const [isAlreadyPro, setIsAlreadyPro] = useState(isPro);
+  // The cached entitlement can turn out to have lapsed while the Paywall is open.
+  if (isAlreadyPro && !isPro) {
+    setIsAlreadyPro(false);
   }
 
   const exitPaywall = useCallback(() => {
+    // A second call, as from a double tap, must not also close the screen beneath.
     if (!navigation.isFocused()) {
       return;
     }
@@ -34,11 +38,11 @@ export function usePaywallExit(nextRoute) {
   }, [navigation, navigationContainer, nextRoute]);
 
   useEffect(() => {
-    if (isPro && !wasProOnOpen) {
+    if (isFocused && isPro && !isAlreadyPro) {
       showSnackbar({message: t('subscription.activated')});
       exitPaywall();
     }
-  }, [exitPaywall, isPro, showSnackbar, t, wasProOnOpen]);
+  }, [exitPaywall, isFocused, isPro, showSnackbar, t, isAlreadyPro]);
 
-  return {isAlreadyPro: wasProOnOpen, exitPaywall};
+  return {isAlreadyPro, exitPaywall};
 }
