@@ -1,19 +1,18 @@
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import {
-  ActionButton,
   Columns,
-  EmptyView,
   HeaderAmountTile,
   Screen,
   ScreenHeader,
 } from '~components/Common';
 import {useMonthPayments} from '~hooks/useCalendar';
 import {useFormatters} from '~hooks/useFormatters';
+import {EmptyListView} from './components/EmptyListView';
 import {ItemList} from './components/ItemList';
 
 /** The payments behind the calendar header's total, for route parameter `month`. */
-export function MonthPaymentsScreen({navigation, route}) {
+export function MonthPaymentsScreen({route}) {
   const {month} = route.params;
   const {t} = useTranslation();
   const {formatMonth} = useFormatters();
@@ -41,16 +40,11 @@ export function MonthPaymentsScreen({navigation, route}) {
         items={items}
         isDateShown
         emptyView={
-          <EmptyView
+          <EmptyListView
             icon={Wallet}
             title={t('calendar.payments.none')}
-            message={t('calendar.payments.emptyMessage')}>
-            <ActionButton
-              label={t('calendar.backToCalendar')}
-              variant="outline"
-              onPress={navigation.goBack}
-            />
-          </EmptyView>
+            message={t('calendar.payments.emptyMessage')}
+          />
         }
       />
     </Screen>

@@ -1,15 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
-import {
-  ActionButton,
-  EmptyView,
-  Screen,
-  ScreenHeader,
-} from '~components/Common';
+import {Screen, ScreenHeader} from '~components/Common';
 import {useOverdueItems} from '~hooks/useCalendar';
+import {EmptyListView} from './components/EmptyListView';
 import {ItemList} from './components/ItemList';
 
-export function OverdueScreen({navigation}) {
+export function OverdueScreen() {
   const {t} = useTranslation();
   const items = useOverdueItems();
 
@@ -24,16 +20,11 @@ export function OverdueScreen({navigation}) {
         items={items}
         isDateShown
         emptyView={
-          <EmptyView
+          <EmptyListView
             icon={Check}
             title={t('calendar.overdue.emptyTitle')}
-            message={t('calendar.overdue.emptyMessage')}>
-            <ActionButton
-              label={t('calendar.backToCalendar')}
-              variant="outline"
-              onPress={navigation.goBack}
-            />
-          </EmptyView>
+            message={t('calendar.overdue.emptyMessage')}
+          />
         }
       />
     </Screen>
