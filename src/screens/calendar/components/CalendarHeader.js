@@ -12,8 +12,9 @@ import {summarizeMonthPayments} from '~domain/calendar';
 import {useItemsByDate, useMonthPayments} from '~hooks/useCalendar';
 import {useFormatters} from '~hooks/useFormatters';
 
-// The narrowest screen on which "September 2027" fits beside the three buttons.
-const FULL_TITLE_MIN_WIDTH = 390;
+// The narrowest screens on which "September 2026" and "2026年10月" fit beside the three buttons in the title style.
+const FULL_NAME_MIN_WIDTH = 390;
+const TITLE_STYLE_MIN_WIDTH = 340;
 
 function describePayments({items, total}, t) {
   if (items.length === 0) {
@@ -28,9 +29,8 @@ function MonthButton({month, onPress}) {
   const palette = usePalette();
   const {t} = useTranslation();
   const {formatDate, formatMonth} = useFormatters();
-  const {width} = useSafeAreaFrame();
+  const scaledWidth = useSafeAreaFrame().width / PixelRatio.getFontScale();
   const paymentsText = describePayments(useMonthPayments(month), t);
-  const isNarrow = width < FULL_TITLE_MIN_WIDTH * PixelRatio.getFontScale();
 
   return (
     <Touchable
@@ -38,13 +38,16 @@ function MonthButton({month, onPress}) {
       accessibilityHint={t('calendar.chooseMonth')}
       onPress={onPress}>
       <View style={styles.titleRow}>
-        <AppText variant="title" color="headerText" style={styles.title}>
-          {isNarrow
+        <AppText
+          variant={scaledWidth < TITLE_STYLE_MIN_WIDTH ? 'section' : 'title'}
+          color="headerText"
+          style={styles.title}>
+          {scaledWidth < FULL_NAME_MIN_WIDTH
             ? formatDate(`${month}-01`, 'monthShortAndYear')
             : formatMonth(month)}
         </AppText>
         <View>
-          <ChevronDown size={14} color={palette.headerSecondaryText} />
+          <ChevronDown size={16} color={palette.headerSecondaryText} />
         </View>
       </View>
       <AppText variant="caption" color="headerSecondaryText">
@@ -99,6 +102,6 @@ export function CalendarHeader({month, onSelectMonth, onAdd}) {
 }
 
 const styles = StyleSheet.create({
-  titleRow: {flexDirection: 'row', alignItems: 'center', gap: 1},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: 2},
   title: {flexShrink: 1},
 });

@@ -16,7 +16,7 @@ export function LegendRow({tone, label, amount, total}) {
           {label}
         </AppText>
         {total !== undefined && (
-          <AppText variant="caption" color="secondaryText" style={styles.share}>
+          <AppText variant="caption" color="secondaryText">
             {formatShare(amount / total)}
           </AppText>
         )}
@@ -30,7 +30,12 @@ export function LegendRow({tone, label, amount, total}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  labels: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6},
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
   label: {flexShrink: 1},
-  share: {flexShrink: 0},
 });
