@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: 6,
+    paddingVertical: 10,
   },
   title: {flexShrink: 1},
 });

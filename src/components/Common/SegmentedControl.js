@@ -50,7 +50,7 @@ const useStyles = createStylesHook(palette => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: HEIGHTS.touchTarget,
-    paddingHorizontal: 6,
+    paddingHorizontal: 2,
     borderRadius: RADII.button,
     backgroundColor: palette.tones.slate.tint,
   },
