@@ -52,6 +52,11 @@ export const cloudSlice = createSlice({
     setBackups: (state, {payload}) => {
       state.backups = payload;
     },
+    clearBackups: state => {
+      state.backups = [];
+      state.operations.backup = IDLE_OPERATION;
+      state.operations.backupList = IDLE_OPERATION;
+    },
     setMissingReceiptCount: (state, {payload}) => {
       state.missingReceiptCount = payload;
     },
@@ -88,6 +93,7 @@ export const {
   setOperationProgress,
   finishOperation,
   setBackups,
+  clearBackups,
   setMissingReceiptCount,
   reportReceiptArrival,
   reportOversizedReceipt,

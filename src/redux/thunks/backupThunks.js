@@ -2,7 +2,7 @@ import {
   selectCollections,
   selectExpenses,
 } from '~redux/selectors/recordSelectors';
-import {setBackups} from '~redux/slices/cloudSlice';
+import {clearBackups, setBackups} from '~redux/slices/cloudSlice';
 import {restartSync} from '~redux/slices/recordsSlice';
 import {updateSettings} from '~redux/slices/settingsSlice';
 import {
@@ -40,6 +40,7 @@ export function createBackup() {
       const state = getState();
       const path = `${fileSystem.cacheDirectory}/backup-upload.tmp`;
       await dispatch(uploadReceipts(selectExpenses(state), operation));
+      operation.reportProgress({fraction: 0});
       try {
         await writeSnapshotFile(fileSystem, path, {
           collections: selectCollections(state),
@@ -91,7 +92,7 @@ export function deleteCloudData() {
             }),
           );
           dispatch(restartSync());
-          dispatch(setBackups([]));
+          dispatch(clearBackups());
         },
       ),
     );

@@ -1,5 +1,6 @@
 import {buildClient, buildExpense} from '~dev/datasets/recordBuilders';
 import {markDeleted} from '~domain/records';
+import {selectOperation} from '~redux/selectors/cloudSelectors';
 import {selectExpenses} from '~redux/selectors/recordSelectors';
 import {selectBackups} from '~redux/slices/cloudSlice';
 import {selectSettings, updateSettings} from '~redux/slices/settingsSlice';
@@ -131,6 +132,15 @@ describe('deleting cloud data', () => {
 
     expect(newPhone.getCollections()).toEqual(phone.getCollections());
     expect(await newPhone.readReceipt(receiptPath)).toBe(RECEIPT_BASE64);
+  });
+
+  test('clears the failure of a backup that found the storage full', async () => {
+    connectFakeServer({limits: {maxStorageBytes: 1}});
+    await phone.dispatch(createBackup());
+
+    await phone.dispatch(deleteCloudData());
+
+    expect(selectOperation(phone.getState(), 'backup').failure).toBeNull();
   });
 
   test('pauses sync on the other phones', async () => {
