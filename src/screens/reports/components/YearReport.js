@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {EstimateNotice, VirtualList} from '~components/Common';
 import {PeriodSwitcher} from '~components/Period/PeriodSwitcher';
 import {getMonth} from '~domain/dates';
-import {getYear, isSupportedPeriod, shiftPeriod} from '~domain/periods';
+import {getYear} from '~domain/periods';
 import {useClientSummary, useYearSummary} from '~hooks/useReports';
 import {useToday} from '~hooks/useToday';
 import {SPACING} from '~theme/metrics';
