@@ -40,12 +40,10 @@ test('escapes every field that holds user text', () => {
   expect(markup.match(/&lt;x&gt;/g)).toHaveLength(12);
 });
 
-test.each(['{{honorific}}', '$t(common.ok)', '$1 $$'])(
-  'prints the name %s without interpolating it',
-  name => {
-    const recipient = {name, honorific: '様', contactName: '', address: ''};
-
-    expect(buildHtml({recipient})).toContain(`${name} 様`);
+test.each(['{{subject}} A', '$t(common.ok)', '$1 $$'])(
+  'prints the subject %s without interpolating it',
+  subject => {
+    expect(buildHtml({subject})).toContain(`件名：${subject}`);
   },
 );
 

@@ -35,8 +35,9 @@ function listFacts({document, t, formatDate}) {
 /** The title, the recipient's name, the number and the dates. */
 export function buildIdentitySection(context) {
   const {document, t} = context;
+  const {name, honorific} = document.recipient;
   const nameLines = renderTextLines(
-    t('documents.pdf.recipientName', document.recipient),
+    document.language === 'ja' ? `${name} ${honorific}` : name,
     WIDTHS.recipient,
     'recipientName',
   );

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, Touchable} from '~components/Common';
 import {DragHandle} from '~components/Reorder/DragHandle';
+import {RowDivider} from '~components/Reorder/RowDivider';
 import {useMoveActions} from '~components/Reorder/useMoveActions';
 import {createStylesHook} from '~context/PaletteContext';
 import {calculateLineTotal} from '~domain/documentTotals';
@@ -18,7 +19,7 @@ function RowSurface({index, isLast, children}) {
         index === 0 && styles.firstRow,
         isLast && styles.lastRow,
       ]}>
-      {index > 0 && <View style={styles.divider} />}
+      {index > 0 && <RowDivider />}
       {children}
     </View>
   );
@@ -79,14 +80,6 @@ const useStyles = createStylesHook(palette => ({
   lastRow: {
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
-  },
-  divider: {
-    position: 'absolute',
-    top: 0,
-    left: SPACING.cardPadding,
-    right: SPACING.cardPadding,
-    height: 1,
-    backgroundColor: palette.divider,
   },
   // The amount moves below the texts where both do not fit.
   content: {
