@@ -1,5 +1,4 @@
-/** Generates and runs histories of three phones that share one cloud account. */
-import fc from 'fast-check';
+/** Runs a history of three phones that share one cloud account. */
 import {
   buildClient,
   buildDocument,
@@ -8,12 +7,7 @@ import {
   buildProject,
   buildTask,
 } from '~dev/datasets/recordBuilders';
-import {
-  isLiveRecord,
-  markDeleted,
-  PARENT_REFERENCES,
-  RECORD_TYPES,
-} from '~domain/records';
+import {isLiveRecord, markDeleted, PARENT_REFERENCES} from '~domain/records';
 import {purgeTombstones} from '~redux/slices/recordsSlice';
 import {deleteCloudData} from '~redux/thunks/backupThunks';
 import {deleteClient} from '~redux/thunks/clientThunks';
@@ -23,8 +17,6 @@ import {adoptCloudAccount} from '~redux/thunks/syncThunks';
 import {TEST_NOW} from '~test/clock';
 import {interceptNextResponse, loseConnection} from './connectFakeServer';
 import {launchPhone} from './launchPhone';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const RECORD_KINDS = {
   profile: {buildRecord: buildProfile, textField: 'businessName'},
@@ -40,62 +32,6 @@ const INITIAL_COLLECTIONS = {
   project: [buildProject({id: 'project-1'})],
   task: [buildTask({id: 'task-1'})],
 };
-
-function createStepArbitrary(weightsByAction, fields) {
-  return fc.record({
-    action: fc.oneof(
-      ...Object.entries(weightsByAction).map(([action, weight]) => ({
-        arbitrary: fc.constant(action),
-        weight,
-      })),
-    ),
-    phoneIndex: fc.nat(2),
-    type: fc.constantFrom(...RECORD_TYPES),
-    targetIndex: fc.nat(11),
-    // Steps of 0 and 1 ms produce equal timestamps, and 31 days makes tombstones purgeable.
-    elapsedMs: fc.constantFrom(0, 0, 1, 1000, 31 * DAY_MS),
-    ...fields,
-  });
-}
-
-const EDIT_WEIGHTS = {create: 3, edit: 3, delete: 3};
-
-/** What happens after the server has handled one request of a sync and before the phone gets the response. */
-const interruptionArbitrary = fc.record({
-  requestIndex: fc.nat(3),
-  steps: fc.array(createStepArbitrary({...EDIT_WEIGHTS, sync: 4}), {
-    maxLength: 3,
-  }),
-  isResponseLost: fc.boolean(),
-});
-
-const clockOffsetArbitrary = fc.constantFrom(
-  0,
-  0,
-  1,
-  -5000,
-  40 * DAY_MS,
-  -40 * DAY_MS,
-);
-
-export const historyArbitrary = fc.record({
-  clockOffsetsMs: fc.array(clockOffsetArbitrary, {minLength: 3, maxLength: 3}),
-  steps: fc.array(
-    createStepArbitrary(
-      {
-        ...EDIT_WEIGHTS,
-        sync: 7,
-        purge: 2,
-        backUp: 1,
-        restore: 1,
-        reinstall: 1,
-        deleteAccount: 1,
-      },
-      {interruption: fc.option(interruptionArbitrary, {freq: 3})},
-    ),
-    {maxLength: 30, size: 'max'},
-  ),
-});
 
 function selectElement(elements, index) {
   return elements[index % elements.length];

@@ -6,12 +6,14 @@ import {isLiveRecord, PARENT_REFERENCES} from '~domain/records';
 import {parseRecord} from '~domain/schemas/record';
 import {selectSyncState} from '~redux/selectors/cloudSelectors';
 import {deleteCloudData} from '~redux/thunks/backupThunks';
+import {createCloudApi} from '~services/cloud/cloudApi';
 import {createId} from '~services/createRecord';
 import {
   connectFakeServer,
   installFakeClock,
 } from '~test/cloud/connectFakeServer';
-import {historyArbitrary, runHistory} from '~test/cloud/syncHistory';
+import {historyArbitrary} from '~test/cloud/historyArbitrary';
+import {runHistory} from '~test/cloud/syncHistory';
 
 const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 100);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
@@ -79,8 +81,20 @@ function createObserver() {
   return {violations, recordChange, checkFinalState};
 }
 
-function indexVersions(phone) {
-  return keyBy(listVersions(phone.getCollections()), 'id');
+/** Resolves to the versions that the server holds, read without a merge. */
+async function readServerVersions({services}) {
+  const api = createCloudApi(services, {isInteractive: false});
+  const versions = [];
+  let page = {cursor: 0, hasMore: true};
+  while (page.hasMore) {
+    page = await api.syncRecords({
+      userId: null,
+      cursor: page.cursor,
+      envelopes: [],
+    });
+    versions.push(...listVersions(page.batch));
+  }
+  return versions;
 }
 
 test(
@@ -103,8 +117,10 @@ test(
       const collections = phones[0].getCollections();
       observer.checkFinalState(collections);
       expect(observer.violations).toEqual([]);
+      const serverVersions = await readServerVersions(phones[0]);
       for (const phone of phones) {
-        expect(indexVersions(phone)).toEqual(indexVersions(phones[0]));
+        const versions = listVersions(phone.getCollections());
+        expect(keyBy(versions, 'id')).toEqual(keyBy(serverVersions, 'id'));
         expect(selectSyncState(phone.getState()).dirtyIds).toEqual([]);
       }
       for (const [type, records] of Object.entries(collections)) {
