@@ -2,7 +2,7 @@ import {act, renderHook, waitFor} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
 import {ServicesContext} from '~context/ServicesContext';
 import {createFakeServices} from '~dev/fakes/createFakeServices';
-import {incrementReceiptRevision} from '~redux/slices/cloudSlice';
+import {reportReceiptArrival} from '~redux/slices/cloudSlice';
 import {createAppStore} from '~redux/store/createAppStore';
 import {useReceiptImage} from './useReceipts';
 
@@ -21,7 +21,7 @@ test('a missing receipt becomes ready when its file arrives from the cloud', asy
 
   await services.fileSystem.makeDirectory(directory);
   await services.fileSystem.writeText(`${directory}/photo-1.jpg`, 'photo');
-  await act(async () => store.dispatch(incrementReceiptRevision()));
+  await act(async () => store.dispatch(reportReceiptArrival()));
 
   expect(result.current.status).toBe('ready');
 });

@@ -114,13 +114,14 @@ test('an expense restored after its purge shows its receipt', async () => {
   await openTab('Expenses');
   await pressButton(/Paper/);
   await pressButton('Delete expense');
-  jest.setSystemTime(new Date('2027-03-01T09:00:00+09:00'));
+  jest.setSystemTime(new Date('2027-02-20T09:00:00+09:00'));
   await reenterForeground(services);
 
   await openTab('Settings');
   await pressButton(/Manual/);
   await pressButton('Restore');
   await openTab('Expenses');
+  await pressButton('Previous month');
   await pressButton(/Paper/);
 
   expect(getPhoto()).toHaveProp('source', PHOTO_SOURCE);
@@ -186,7 +187,7 @@ describe('Save while the photo is still loading', () => {
 });
 
 test.each([
-  ['denied', /not allowed to use the camera/],
+  ['denied', /No access to the camera/],
   ['cancelledOrDenied', /If the camera stayed black/],
   ['unavailable', /camera is not available/],
   ['failed', /could not be added/],
@@ -225,7 +226,7 @@ test('a denied permission leads to the system settings', async () => {
   imagePicker.state.update({status: 'denied'});
   await pressButton('Take photo');
 
-  await pressButton('Open settings');
+  await pressButton('Settings');
 
   expect(linking.state.getValue().openedUrl).toBe('app-settings:');
 });
