@@ -35,9 +35,15 @@ export async function fillField(label, text) {
   await advanceTime(0);
 }
 
+// Testing Library does not recognize Android's switch by role, so both functions query by label.
 export async function setSwitch(name, value) {
-  fireEvent(await screen.findByRole('switch', {name}), 'valueChange', value);
+  fireEvent(await screen.findByLabelText(name), 'valueChange', value);
   await advanceTime(SETTLE_DURATION_MS);
+}
+
+export function isSwitchOn(name) {
+  const {on, value} = screen.getByLabelText(name).props;
+  return on ?? value;
 }
 
 /** Enters `value`, 'YYYY-MM-DD' or 'HH:mm', in the open picker and confirms it. */
