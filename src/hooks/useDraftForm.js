@@ -1,7 +1,5 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import debounce from 'lodash/debounce';
-import isEqual from 'lodash/isEqual';
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
@@ -9,37 +7,8 @@ import {useFeedback} from '~context/FeedbackContext';
 import {documentFormSchema} from '~domain/schemas/document';
 import {saveDraft} from '~redux/thunks/documentThunks';
 import {useDiscardConfirmation} from './useDiscardConfirmation';
+import {useDraftAutosave} from './useDraftAutosave';
 import {useValidatedForm} from './useValidatedForm';
-
-const AUTOSAVE_DELAY_MS = 500;
-
-/** Saves the values of `form` onto `draft` after each pause in editing and on unmount. Invalid values show their errors instead. */
-function useAutosave(form, draft) {
-  const dispatch = useDispatch();
-
-  useEffect(() => {
-    const parseValues = () => documentFormSchema.safeParse(form.getValues());
-    let savedValues = parseValues().data;
-
-    const scheduleSave = debounce(() => {
-      const {success, data: values} = parseValues();
-      if (success && !isEqual(values, savedValues)) {
-        savedValues = values;
-        dispatch(saveDraft({...draft, ...values}));
-      }
-      form.trigger();
-    }, AUTOSAVE_DELAY_MS);
-
-    const unsubscribe = form.subscribe({
-      formState: {values: true},
-      callback: scheduleSave,
-    });
-    return () => {
-      unsubscribe();
-      scheduleSave.flush();
-    };
-  }, [dispatch, draft, form]);
-}
 
 /** On leaving an edited `form`, says that the draft is saved, or asks first if its input cannot be saved. */
 function useLeaveFeedback(form, isDeleted) {
@@ -72,14 +41,13 @@ function useLeaveFeedback(form, isDeleted) {
  */
 export function useDraftForm(draft, isDeleted) {
   const dispatch = useDispatch();
-  const [initialDraft] = useState(draft);
-  const form = useValidatedForm(documentFormSchema, initialDraft);
-  useAutosave(form, initialDraft);
+  const form = useValidatedForm(documentFormSchema, draft);
+  useDraftAutosave(form, draft);
   useLeaveFeedback(form, isDeleted);
 
   function submitDraft(runAction) {
     return form.handleSubmit(values => {
-      const {batch} = dispatch(saveDraft({...initialDraft, ...values}));
+      const {batch} = dispatch(saveDraft({...draft, ...values}));
       const [savedDraft] = batch.document;
       return savedDraft && runAction(savedDraft);
     })();
