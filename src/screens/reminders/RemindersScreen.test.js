@@ -5,6 +5,7 @@ import {reenterForeground} from '~test/lifecycle';
 import {advanceTime, renderApp} from '~test/renderApp';
 import {
   confirmPicker,
+  isSwitchOn,
   openTab,
   pressButton,
   setSwitch,
@@ -44,10 +45,6 @@ async function waitForDisplayedTitles({notifications}, durationMs) {
   await advanceTime(durationMs);
   notifications.deliverNotifications();
   return notifications.state.getValue().displayed.map(({title}) => title);
-}
-
-function getMainSwitch() {
-  return screen.getByRole('switch', {name: 'Send reminders'});
 }
 
 test('a payment due today notifies at the reminder time', async () => {
@@ -136,7 +133,7 @@ describe('permission', () => {
   test('a denial leaves the switch off and says what to do', async () => {
     await turnRemindersOn(denial);
 
-    expect(getMainSwitch()).not.toBeChecked();
+    expect(isSwitchOn('Send reminders')).toBe(false);
     expect(screen.getByText(DENIED_MESSAGE)).toBeOnTheScreen();
   });
 
@@ -154,7 +151,7 @@ describe('permission', () => {
     services.notifications.state.update({permission: 'denied'});
     await reenterForeground(services);
 
-    expect(getMainSwitch()).not.toBeChecked();
+    expect(isSwitchOn('Send reminders')).toBe(false);
     expect(screen.getByText(DENIED_MESSAGE)).toBeOnTheScreen();
   });
 
@@ -164,7 +161,7 @@ describe('permission', () => {
     services.notifications.state.update({permission: 'granted'});
     await reenterForeground(services);
 
-    expect(getMainSwitch()).toBeChecked();
+    expect(isSwitchOn('Send reminders')).toBe(true);
   });
 });
 
