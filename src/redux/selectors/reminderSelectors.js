@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {calculateAmountDue} from '~domain/estimates';
 import {listReminders} from '~domain/reminders';
 import {selectIsPro} from '~redux/slices/entitlementSlice';
@@ -25,12 +26,17 @@ export function selectReminderStatus(state) {
   return selectIsPermissionDenied(state) ? 'denied' : 'on';
 }
 
+// Every edit lists up to 50 titles again, and translating them is the slowest part of that.
+const formatTitle = weakMapMemoize((language, kind, amount) =>
+  i18n.t(`reminders.notificationTitles.${kind}`, {lng: language, amount}),
+);
+
 /** Returns `{id, kind, projectId, title, body, timestamp}` for each result of `listReminders`. */
 export function selectReminderNotifications(state, {now, delayedIds}) {
   if (selectReminderStatus(state) !== 'on') {
     return [];
   }
-  const t = i18n.getFixedT(selectLanguage(state));
+  const language = selectLanguage(state);
   const reminders = listReminders({
     projects: selectActiveProjects(state),
     settings: selectSettings(state),
@@ -47,7 +53,7 @@ export function selectReminderNotifications(state, {now, delayedIds}) {
       id,
       kind,
       projectId: project.id,
-      title: t(`reminders.notificationTitles.${kind}`, {amount}),
+      title: formatTitle(language, kind, amount),
       body: [project.title, clientName].filter(Boolean).join(' · '),
       timestamp,
     };
