@@ -13,7 +13,7 @@ import {
 import {launchPhone} from '~test/cloud/launchPhone';
 import {createSeededServices} from '~test/launchStore';
 import {advanceTime, renderApp} from '~test/renderApp';
-import {openTab, pressButton, setSwitch} from '~test/userActions';
+import {isSwitchOn, openTab, pressButton, setSwitch} from '~test/userActions';
 
 const SIGN_IN_MESSAGE = 'Sign in to your cloud account in system settings';
 const receiptPath = 'receipts/receipt-1.jpg';
@@ -297,7 +297,7 @@ describe('Delete cloud data', () => {
     await pressButton('Delete');
 
     expect(screen.getByText('No backups yet')).toBeOnTheScreen();
-    expect(screen.getByRole('switch', {name: 'Auto-sync'})).not.toBeChecked();
+    expect(isSwitchOn('Auto-sync')).toBe(false);
   });
 
   test('deletes nothing if it is cancelled', async () => {
