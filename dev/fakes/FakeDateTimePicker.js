@@ -2,9 +2,8 @@ import {isValid} from 'date-fns/isValid';
 import {lightFormat} from 'date-fns/lightFormat';
 import {parse} from 'date-fns/parse';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {TextInput} from 'react-native';
-import {ActionButton, BottomSheet, Columns} from '~components/Common';
+import {PickerSheet} from '~components/Form';
 
 const PATTERNS = {date: 'yyyy-MM-dd', time: 'HH:mm'};
 
@@ -26,7 +25,6 @@ export function FakeDateTimePicker({
   onCancel,
   Input = PlainInput,
 }) {
-  const {t} = useTranslation();
   const formatValue = date => lightFormat(date, PATTERNS[mode]);
   const [text, setText] = useState(formatValue(value));
   const selectedValue = parse(text, PATTERNS[mode], value);
@@ -35,31 +33,18 @@ export function FakeDateTimePicker({
     (text >= formatValue(minimumDate) && text <= formatValue(maximumDate));
 
   return (
-    <BottomSheet
+    <PickerSheet
       title={title}
-      onClose={onCancel}
-      footer={
-        <Columns>
-          {onClear && (
-            <ActionButton
-              label={t('common.clear')}
-              variant="outline"
-              onPress={onClear}
-            />
-          )}
-          <ActionButton
-            label={t('common.done')}
-            isDisabled={!isValid(selectedValue) || !isInRange}
-            onPress={() => onConfirm(selectedValue)}
-          />
-        </Columns>
-      }>
+      isDoneDisabled={!isValid(selectedValue) || !isInRange}
+      onDone={() => onConfirm(selectedValue)}
+      onClear={onClear}
+      onCancel={onCancel}>
       <Input
         label="Picker value"
         mode={mode}
         text={text}
         onChangeText={setText}
       />
-    </BottomSheet>
+    </PickerSheet>
   );
 }

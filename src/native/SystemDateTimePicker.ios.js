@@ -2,7 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {ActionButton, BottomSheet, Columns} from '~components/Common';
+import {PickerSheet} from '~components/Form';
 import {usePalette} from '~context/PaletteContext';
 
 const PICKER_LOCALES = {en: 'en-US', ja: 'ja-JP'};
@@ -18,29 +18,16 @@ export function SystemDateTimePicker({
   onClear,
   onCancel,
 }) {
-  const {t, i18n} = useTranslation();
+  const {i18n} = useTranslation();
   const palette = usePalette();
   const [selectedValue, setSelectedValue] = useState(value);
 
   return (
-    <BottomSheet
+    <PickerSheet
       title={title}
-      onClose={onCancel}
-      footer={
-        <Columns>
-          {onClear && (
-            <ActionButton
-              label={t('common.clear')}
-              variant="outline"
-              onPress={onClear}
-            />
-          )}
-          <ActionButton
-            label={t('common.done')}
-            onPress={() => onConfirm(selectedValue)}
-          />
-        </Columns>
-      }>
+      onDone={() => onConfirm(selectedValue)}
+      onClear={onClear}
+      onCancel={onCancel}>
       <DateTimePicker
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
@@ -53,7 +40,7 @@ export function SystemDateTimePicker({
         onValueChange={(event, changedValue) => setSelectedValue(changedValue)}
         style={styles.picker}
       />
-    </BottomSheet>
+    </PickerSheet>
   );
 }
 

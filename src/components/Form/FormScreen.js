@@ -12,19 +12,22 @@ import {
   ScreenHeader,
   ScrollBody,
 } from '~components/Common';
+import {useFeedback} from '~context/FeedbackContext';
 import {useDiscardConfirmation} from '~hooks/useDiscardConfirmation';
 import {useSingleSubmit} from '~hooks/useSingleSubmit';
 import {FieldError} from './FieldFrame';
 
 /**
  * A full-screen form that asks before discarding input. `onSave(values)` may be async; the screen
- * closes if its result is truthy, and otherwise keeps what was typed. `onDelete` adds a delete button.
+ * closes and shows `savedMessage` if its result is truthy, and otherwise keeps what was typed.
+ * `onDelete` adds a delete button.
  */
 export function FormScreen({
   form,
   title,
   subtitle,
   saveLabel,
+  savedMessage,
   onSave,
   deleteLabel,
   onDelete,
@@ -32,6 +35,7 @@ export function FormScreen({
 }) {
   const navigation = useNavigation();
   const {t} = useTranslation();
+  const {showSnackbar} = useFeedback();
   const confirmDiscard = useDiscardConfirmation();
   const {isDirty, isSubmitting, errors} = useFormState({control: form.control});
   const isFinished = useRef(false);
@@ -44,10 +48,14 @@ export function FormScreen({
 
   const submitForm = useSingleSubmit(form, async values => {
     isFinished.current = Boolean(await onSave(values));
-    if (isFinished.current) {
-      navigation.goBack();
+    if (!isFinished.current) {
+      return false;
     }
-    return isFinished.current;
+    navigation.goBack();
+    if (savedMessage) {
+      showSnackbar({message: savedMessage});
+    }
+    return true;
   });
 
   function deleteRecord() {

@@ -5,6 +5,7 @@ export {FieldError, FieldFrame} from './FieldFrame';
 export {FormScreen} from './FormScreen';
 export {FormSheet} from './FormSheet';
 export {PickerButton} from './PickerButton';
+export {PickerSheet} from './PickerSheet';
 export {SegmentedField} from './SegmentedField';
 export {Select} from './Select';
 export {SelectField} from './SelectField';

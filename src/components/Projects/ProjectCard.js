@@ -1,21 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Card, ProgressSegments, StatusChip} from '~components/Common';
+import {AppText, Card, ProgressSegments} from '~components/Common';
 import {formatYen} from '~domain/money';
 import {getStatusIndex, PROJECT_STATUSES} from '~domain/projectStatus';
 import {useClient} from '~hooks/useClients';
 import {NextDateLabel} from './NextDateLabel';
-
-const STATUS_TONES = {
-  ordered: 'slate',
-  in_progress: 'blue',
-  delivered: 'orange',
-  invoiced: 'purple',
-  paid: 'green',
-  completed: 'slate',
-};
+import {ProjectStatusChip} from './ProjectStatusChip';
 
 /** A project in a list. It shows `amount`, by default the project's amount without tax. */
 export const ProjectCard = memo(function ProjectCardView({
@@ -23,7 +14,6 @@ export const ProjectCard = memo(function ProjectCardView({
   amount = project.amountExTax,
 }) {
   const navigation = useNavigation();
-  const {t} = useTranslation();
   const client = useClient(project.clientId);
 
   return (
@@ -41,10 +31,7 @@ export const ProjectCard = memo(function ProjectCardView({
             {client?.name}
           </AppText>
         </View>
-        <StatusChip
-          label={t(`projects.statuses.${project.status}`)}
-          tone={STATUS_TONES[project.status]}
-        />
+        <ProjectStatusChip status={project.status} />
       </View>
       <ProgressSegments
         filledCount={getStatusIndex(project.status) + 1}

@@ -2,31 +2,22 @@ import {useTranslation} from 'react-i18next';
 import {PaymentTermsFields} from '~components/Clients/PaymentTermsFields';
 import {Card} from '~components/Common';
 import {FormScreen, SegmentedField, TextField} from '~components/Form';
-import {useFeedback} from '~context/FeedbackContext';
 import {HONORIFICS} from '~domain/schemas/client';
 import {useClientForm} from '~hooks/useClients';
 
 /** Edits the client in route parameter `clientId`, or adds one. */
 export function ClientFormScreen({route}) {
   const {t} = useTranslation();
-  const {showSnackbar} = useFeedback();
   const {form, saveValues} = useClientForm(route.params?.clientId);
   const isNew = !route.params?.clientId;
-
-  function saveClient(values) {
-    const client = saveValues(values);
-    if (client && isNew) {
-      showSnackbar({message: t('clients.added')});
-    }
-    return client;
-  }
 
   return (
     <FormScreen
       form={form}
       title={t(isNew ? 'clients.newTitle' : 'clients.editTitle')}
       saveLabel={t('clients.save')}
-      onSave={saveClient}>
+      savedMessage={isNew ? t('clients.added') : undefined}
+      onSave={saveValues}>
       <Card>
         <TextField
           form={form}

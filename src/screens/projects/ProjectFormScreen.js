@@ -10,7 +10,6 @@ import {
   TextField,
 } from '~components/Form';
 import {PaymentDateSuggestion} from '~components/Projects/PaymentDateSuggestion';
-import {useFeedback} from '~context/FeedbackContext';
 import {useProjectForm} from '~hooks/useProjectForm';
 import {AmountPreview} from './components/AmountPreview';
 import {ClientField} from './components/ClientField';
@@ -66,24 +65,16 @@ function ScheduleCard({form}) {
 /** Route parameters are `useProjectForm`'s. */
 export function ProjectFormScreen({route}) {
   const {t} = useTranslation();
-  const {showSnackbar} = useFeedback();
   const {form, saveValues} = useProjectForm(route.params ?? {});
   const isNew = !route.params?.projectId;
-
-  function saveProject(values) {
-    const project = saveValues(values);
-    if (project && isNew) {
-      showSnackbar({message: t('projects.added')});
-    }
-    return project;
-  }
 
   return (
     <FormScreen
       form={form}
       title={t(isNew ? 'projects.newTitle' : 'projects.editTitle')}
       saveLabel={t('projects.save')}
-      onSave={saveProject}>
+      savedMessage={isNew ? t('projects.added') : undefined}
+      onSave={saveValues}>
       <Card>
         <TextField
           form={form}

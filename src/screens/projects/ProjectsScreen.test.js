@@ -45,3 +45,15 @@ test('a search without matches says so', async () => {
 
   expect(screen.getByText('No matches')).toBeOnTheScreen();
 });
+
+test("editing a project does not re-render another project's card", async () => {
+  // React gives a host element a new props object on each render.
+  const getCardProps = () => screen.getByText('Kissa Hinata').props;
+  const initialProps = getCardProps();
+
+  await pressButton(/Brand site redesign/);
+  await pressButton('Mark as invoiced');
+  await pressButton('Back');
+
+  expect(getCardProps()).toBe(initialProps);
+});

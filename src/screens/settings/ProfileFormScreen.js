@@ -1,20 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {Card, NoticeBanner} from '~components/Common';
 import {FormScreen, TextField} from '~components/Form';
-import {useFeedback} from '~context/FeedbackContext';
 import {normalizeRegistrationNumber} from '~domain/schemas/profile';
 import {useProfileForm} from '~hooks/useProfileForm';
 
 export function ProfileFormScreen() {
   const {t} = useTranslation();
-  const {showSnackbar} = useFeedback();
   const {form, saveValues} = useProfileForm();
-
-  function saveProfile(values) {
-    const profile = saveValues(values);
-    showSnackbar({message: t('profile.saved')});
-    return profile;
-  }
 
   return (
     <FormScreen
@@ -22,7 +14,8 @@ export function ProfileFormScreen() {
       title={t('profile.heading')}
       subtitle={t('profile.purpose')}
       saveLabel={t('profile.save')}
-      onSave={saveProfile}>
+      savedMessage={t('profile.saved')}
+      onSave={saveValues}>
       <Card>
         <TextField
           form={form}

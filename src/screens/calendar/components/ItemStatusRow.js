@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {DueDateLabel} from '~components/Agenda/DueDateLabel';
 import {AppText, StatusChip, Touchable} from '~components/Common';
+import {ProjectStatusChip} from '~components/Projects/ProjectStatusChip';
 import {createStylesHook, usePalette} from '~context/PaletteContext';
 import {isOverdueItem} from '~domain/agenda';
 import {getOfferedStatus} from '~domain/calendar';
@@ -17,10 +18,7 @@ function StateChip({item, isOverdue}) {
   return item.isDone ? (
     <StatusChip label={t('calendar.done')} tone="green" />
   ) : (
-    <StatusChip
-      label={t(`projects.statuses.${item.project.status}`)}
-      tone="slate"
-    />
+    <ProjectStatusChip status={item.project.status} />
   );
 }
 

@@ -3,7 +3,7 @@ import JapaneseYen from 'lucide-react-native/icons/japanese-yen';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ActionButton, AppText, EmptyView} from '~components/Common';
+import {ActionButton, AppText, EmptyView, TextButton} from '~components/Common';
 import {AddProjectButton} from '~components/Projects/AddProjectButton';
 import {usePalette} from '~context/PaletteContext';
 import {useHasClients} from '~hooks/useHome';
@@ -37,6 +37,12 @@ export function WelcomeView() {
           {t('home.storedLocally')}
         </AppText>
       </View>
+      {!hasClients && (
+        <TextButton
+          label={t('home.restoreFromCloud')}
+          onPress={() => navigation.navigate('Cloud')}
+        />
+      )}
     </>
   );
 }

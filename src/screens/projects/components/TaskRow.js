@@ -3,10 +3,10 @@ import {View} from 'react-native';
 import {DueDateLabel} from '~components/Agenda/DueDateLabel';
 import {AppText, CheckButton, Touchable} from '~components/Common';
 import {DragHandle} from '~components/Reorder/DragHandle';
+import {RowDivider} from '~components/Reorder/RowDivider';
 import {useMoveActions} from '~components/Reorder/useMoveActions';
 import {createStylesHook} from '~context/PaletteContext';
 import {useTaskActions} from '~hooks/useTasks';
-import {SPACING} from '~theme/metrics';
 
 export const TaskRow = memo(function TaskRowView({
   task,
@@ -26,7 +26,7 @@ export const TaskRow = memo(function TaskRowView({
 
   return (
     <View style={styles.row}>
-      {index > 0 && <View style={styles.divider} />}
+      {index > 0 && <RowDivider />}
       <CheckButton
         label={task.title}
         isChecked={task.done}
@@ -56,14 +56,6 @@ const useStyles = createStylesHook(palette => ({
     alignItems: 'center',
     paddingLeft: 6,
     backgroundColor: palette.surface,
-  },
-  divider: {
-    position: 'absolute',
-    top: 0,
-    left: SPACING.cardPadding,
-    right: SPACING.cardPadding,
-    height: 1,
-    backgroundColor: palette.divider,
   },
   content: {
     flex: 1,

@@ -86,3 +86,11 @@ test('a screen-reader action reorders tasks', async () => {
 
   expect(listTaskTitles()).toEqual(['Retouch', 'Shoot']);
 });
+
+test('ticking a task does not re-render the other rows', async () => {
+  const initialProps = screen.getByText('Retouch').props;
+
+  await pressControl('checkbox', 'Shoot');
+
+  expect(screen.getByText('Retouch').props).toBe(initialProps);
+});
