@@ -13,14 +13,14 @@ export function calculateLineTotal({quantity, unitPrice}) {
   );
 }
 
-function calculateRateTotals(lines) {
+function calculateRateTotals(lineTotals) {
   const usedRates = TAX_RATES.filter(taxRate =>
-    lines.some(line => line.taxRate === taxRate),
+    lineTotals.some(({line}) => line.taxRate === taxRate),
   );
   return usedRates.map(taxRate => {
     const subtotal = sumBy(
-      lines.filter(line => line.taxRate === taxRate),
-      calculateLineTotal,
+      lineTotals.filter(({line}) => line.taxRate === taxRate),
+      'amount',
     );
     return {taxRate, subtotal, tax: calculateTax(subtotal, taxRate)};
   });
@@ -28,13 +28,19 @@ function calculateRateTotals(lines) {
 
 /** Returns the totals of `lines`. Tax is rounded down once per rate, and withholding once per document. */
 export function calculateDocumentTotals(lines) {
-  const rateTotals = calculateRateTotals(lines);
+  const lineTotals = lines.map(line => ({
+    line,
+    amount: calculateLineTotal(line),
+  }));
+  const rateTotals = calculateRateTotals(lineTotals);
   const subtotal = sumBy(rateTotals, 'subtotal');
   const tax = sumBy(rateTotals, 'tax');
   const total = subtotal + tax;
-  const withheldLines = lines.filter(line => line.isWithholdingEnabled);
   const withholding = calculateWithholding(
-    sumBy(withheldLines, calculateLineTotal),
+    sumBy(
+      lineTotals.filter(({line}) => line.isWithholdingEnabled),
+      'amount',
+    ),
   );
   return {
     rateTotals,

@@ -1,15 +1,17 @@
 import debounce from 'lodash/debounce';
 import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
 import {useEffect, useRef} from 'react';
 import {useDispatch} from 'react-redux';
 import {documentFormSchema} from '~domain/schemas/document';
 import {saveDraft} from '~redux/thunks/documentThunks';
 
 const AUTOSAVE_DELAY_MS = 500;
+const EDITABLE_FIELDS = Object.keys(documentFormSchema.shape);
 
-/** Returns the editable values among `fields`, or undefined if any is invalid. */
-function parseValues(fields) {
-  return documentFormSchema.safeParse(fields).data;
+/** Returns the values of `form` as they would be stored, or undefined if any is invalid. */
+function parseFormValues(form) {
+  return documentFormSchema.safeParse(form.getValues()).data;
 }
 
 /**
@@ -22,11 +24,11 @@ export function useDraftAutosave(form, draft) {
 
   useEffect(() => {
     const previousVersion = storedVersion.current;
-    const values = parseValues(draft);
+    const values = pick(draft, EDITABLE_FIELDS);
     const isChangedElsewhere =
       previousVersion !== null &&
       !isEqual(values, previousVersion.values) &&
-      isEqual(parseValues(form.getValues()), previousVersion.values);
+      isEqual(parseFormValues(form), previousVersion.values);
     storedVersion.current = {draft, values};
     if (isChangedElsewhere) {
       form.reset(draft);
@@ -35,11 +37,16 @@ export function useDraftAutosave(form, draft) {
 
   useEffect(() => {
     const scheduleSave = debounce(() => {
-      const values = parseValues(form.getValues());
-      if (values && !isEqual(values, storedVersion.current.values)) {
+      const values = parseFormValues(form);
+      if (!values) {
+        form.trigger();
+        return;
+      }
+      form.clearErrors();
+      if (!isEqual(values, storedVersion.current.values)) {
+        storedVersion.current.values = values;
         dispatch(saveDraft({...storedVersion.current.draft, ...values}));
       }
-      form.trigger();
     }, AUTOSAVE_DELAY_MS);
 
     const unsubscribe = form.subscribe({

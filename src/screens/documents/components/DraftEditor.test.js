@@ -208,6 +208,17 @@ describe('number and dates', () => {
       screen.getByText('Choose the issue date or a later date.'),
     ).toBeOnTheScreen();
   });
+
+  test('a corrected field loses its error without a submit', async () => {
+    await renderNewInvoice();
+    await fillField('Number', '');
+    await advanceTime(1000);
+
+    await fillField('Number', 'I-2027-001');
+    await advanceTime(1000);
+
+    expect(screen.queryByText('This is required.')).toBeNull();
+  });
 });
 
 describe('saving', () => {
