@@ -59,7 +59,16 @@ module.exports = defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {executablePath: findChromium()},
   },
-  projects: [{name: 'journeys', testMatch: '*.spec.js'}, ...sceneProjects],
+  projects: [
+    {name: 'journeys', testMatch: '*.spec.js'},
+    ...sceneProjects,
+    {
+      name: 'timings',
+      testDir: 'bench',
+      testMatch: '*.timing.js',
+      timeout: 900000,
+    },
+  ],
   webServer: [
     {
       command: `react-native start --host 127.0.0.1 --port ${PREVIEW_PORT} --no-interactive`,

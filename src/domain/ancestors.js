@@ -3,16 +3,17 @@
  * user's language, of an undeleted parent whose content is lost.
  */
 import uniq from 'lodash/uniq';
-import {indexById, isLiveRecord, PARENT_REFERENCES} from './records';
+import {
+  findRecord,
+  indexById,
+  isLiveRecord,
+  PARENT_REFERENCES,
+} from './records';
 import {CLIENT_DEFAULTS} from './schemas/client';
 import {PROJECT_DEFAULTS} from './schemas/project';
 import {parseRecord} from './schemas/record';
 
 const CHILD_TYPES_BOTTOM_UP = ['task', 'document', 'project'];
-
-function indexParents({client = [], project = []}) {
-  return indexById(client.concat(project));
-}
 
 function buildPlaceholder(type, {id, updatedAt, clientId}, name) {
   const fields =
@@ -40,7 +41,7 @@ function undeleteRecord({type, tombstone, lastCopy, placeholderNames}) {
 function buildAncestorBatch({
   children,
   findParent,
-  lastCopiesById,
+  localCollections,
   placeholderNames,
 }) {
   const ancestors = {client: [], project: []};
@@ -53,10 +54,10 @@ function buildAncestorBatch({
       .map(child => child[field]);
     const tombstones = uniq(parentIds)
       .filter(id => !undeletedParents.has(id))
-      .map(findParent)
+      .map(id => findParent(type, id))
       .filter(parent => parent && !isLiveRecord(parent));
     for (const tombstone of tombstones) {
-      const lastCopy = lastCopiesById.get(tombstone.id);
+      const lastCopy = findRecord(localCollections[type], tombstone.id);
       ancestors[type].push(
         undeleteRecord({type, tombstone, lastCopy, placeholderNames}),
       );
@@ -70,12 +71,13 @@ function buildAncestorBatch({
  * a client while a form or an Undo that refers to it is open, and that write must not leave an orphan.
  */
 export function addDeletedAncestors(collections, batch, placeholderNames) {
-  const storedParents = indexParents(collections);
-  const writtenParents = indexParents(batch);
   const ancestors = buildAncestorBatch({
     children: batch,
-    findParent: id => (writtenParents.has(id) ? null : storedParents.get(id)),
-    lastCopiesById: storedParents,
+    findParent: (type, id) =>
+      findRecord(batch[type] ?? [], id)
+        ? null
+        : findRecord(collections[type], id),
+    localCollections: collections,
     placeholderNames,
   });
   const completeBatch = {...batch};
@@ -97,14 +99,18 @@ export function buildRepairBatch(
   mergedCollections,
   placeholderNames,
 ) {
-  const mergedParents = indexParents(mergedCollections);
   return buildAncestorBatch({
     children: mergedCollections,
     // Tombstones travel children first, so a deleted project can arrive before its client does.
     // At `updatedAt` 0, the placeholder loses to the real client when that arrives.
-    findParent: id =>
-      mergedParents.get(id) ?? {id, updatedAt: 0, deletedAt: 0, isPurged: true},
-    lastCopiesById: indexParents(localCollections),
+    findParent: (type, id) =>
+      findRecord(mergedCollections[type], id) ?? {
+        id,
+        updatedAt: 0,
+        deletedAt: 0,
+        isPurged: true,
+      },
+    localCollections,
     placeholderNames,
   });
 }

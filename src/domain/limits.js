@@ -1,6 +1,6 @@
 import {getMonth} from './dates';
 import {isActiveProject} from './projectStatus';
-import {findStoredVersions, isLiveRecord} from './records';
+import {findRecord, isLiveRecord} from './records';
 
 /** The free tier's limits: active projects, clients, and expenses per expense month. */
 export const FREE_LIMITS = {projects: 3, clients: 3, expenses: 10};
@@ -28,9 +28,10 @@ export function countExpensesInMonth(expenses, month) {
 export function findExceededLimit(collections, batch) {
   const isRaisedPastLimit = (maxCount, type, countRecords) => {
     const records = batch[type] ?? [];
-    const storedVersions = findStoredVersions(collections[type], records);
-    const addedCount =
-      countRecords(records) - countRecords([...storedVersions.values()]);
+    const storedVersions = records.flatMap(
+      ({id}) => findRecord(collections[type], id) ?? [],
+    );
+    const addedCount = countRecords(records) - countRecords(storedVersions);
     return (
       addedCount > 0 && countRecords(collections[type]) + addedCount > maxCount
     );

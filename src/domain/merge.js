@@ -1,15 +1,14 @@
 import mapValues from 'lodash/mapValues';
 import {buildRepairBatch} from './ancestors';
-import {applyBatch, findStoredVersions, listRecordIds} from './records';
+import {applyBatch, findRecord, listRecordIds} from './records';
 
 /** Returns the records of `batch` for which `predicate(record, storedRecord)` holds. `storedRecord` is undefined for a new id. */
 function filterBatch(collections, batch, predicate) {
-  return mapValues(batch, (records, type) => {
-    const storedVersions = findStoredVersions(collections[type], records);
-    return records.filter(record =>
-      predicate(record, storedVersions.get(record.id)),
-    );
-  });
+  return mapValues(batch, (records, type) =>
+    records.filter(record =>
+      predicate(record, findRecord(collections[type], record.id)),
+    ),
+  );
 }
 
 /** Returns the ids in `pushedBatch` whose records were not edited while the push was in flight. */

@@ -45,29 +45,39 @@ export function indexById(records) {
   return recordsById;
 }
 
-/** Returns a Map from id to the version in `collection`, for each of `records` that `collection` holds. */
-export function findStoredVersions(collection, records) {
-  if (records.length === 0) {
-    return new Map();
+// An edit keeps every index, so its result shares the Map of the collection that it came from.
+const indexesByCollection = new WeakMap();
+
+/** Returns a Map from id to index in `collection`, so that a write does not visit every record. */
+function getIndexesById(collection) {
+  if (!indexesByCollection.has(collection)) {
+    const indexesById = new Map();
+    collection.forEach((record, index) => indexesById.set(record.id, index));
+    indexesByCollection.set(collection, indexesById);
   }
-  const ids = new Set(records.map(record => record.id));
-  return indexById(collection.filter(record => ids.has(record.id)));
+  return indexesByCollection.get(collection);
+}
+
+/** Returns the record with `id` in `collection`, deleted or not, or undefined. */
+export function findRecord(collection, id) {
+  return collection[getIndexesById(collection).get(id)];
 }
 
 function upsertRecords(collection, records) {
   if (records.length === 0) {
     return collection;
   }
-  const pendingRecords = indexById(records);
-  const updatedCollection = collection.map(storedRecord => {
-    const record = pendingRecords.get(storedRecord.id);
-    if (!record) {
-      return storedRecord;
-    }
-    pendingRecords.delete(record.id);
-    return record;
-  });
-  return updatedCollection.concat([...pendingRecords.values()]);
+  const storedIndexes = getIndexesById(collection);
+  const hasNewRecords = records.some(({id}) => !storedIndexes.has(id));
+  const indexesById = hasNewRecords ? new Map(storedIndexes) : storedIndexes;
+  const updatedCollection = collection.slice();
+  for (const record of records) {
+    const index = indexesById.get(record.id) ?? updatedCollection.length;
+    updatedCollection[index] = record;
+    indexesById.set(record.id, index);
+  }
+  indexesByCollection.set(updatedCollection, indexesById);
+  return updatedCollection;
 }
 
 /**
@@ -88,16 +98,15 @@ export function applyBatch(collections, batch) {
  * version's by at least 2, so the write beats both a slow clock and a sync repair, which adds 1.
  */
 export function assignUpdateTimes(collections, batch, now) {
-  return mapValues(batch, (records, type) => {
-    const storedVersions = findStoredVersions(collections[type], records);
-    return records.map(record => {
-      const storedRecord = storedVersions.get(record.id);
+  return mapValues(batch, (records, type) =>
+    records.map(record => {
+      const storedRecord = findRecord(collections[type], record.id);
       const updatedAt = storedRecord
         ? Math.max(now, storedRecord.updatedAt + 2)
         : now;
       return {...record, updatedAt};
-    });
-  });
+    }),
+  );
 }
 
 export function listRecordIds(batch) {
