@@ -35,7 +35,7 @@ defineScenes('calendar days', async ({phone, t, dataset, captureScene}) => {
   await phone.pressControl('checkbox', t('agenda.kinds.delivery'));
   await captureScene('calendar-filtered');
   await pressDate(phone, '2027-01-01', 'monthAndYear');
-  await phone.pressButton(t('calendar.arrows.previous.year'));
+  await phone.pressButton(t('common.arrows.previous.year'));
   await captureScene('calendar-month-picker');
   await phone.pressControl('radio', /September|10月/);
   await captureScene('calendar-longest-title');

@@ -26,7 +26,7 @@ defineScenes('expense list', async ({phone, t, dataset, captureScene}) => {
   await captureScene('expenses-no-results');
   await phone.pressButton(t('common.closeSearch'));
   await phone.pressControl('radio', t('expenses.categories.transport'));
-  await phone.pressButton(t('calendar.arrows.next.month'));
+  await phone.pressButton(t('common.arrows.next.month'));
   await captureScene('expenses-filter-empty');
   await phone.pressButton(t('expenses.clearFilter'));
   await captureScene('expenses-empty');

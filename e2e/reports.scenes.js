@@ -23,12 +23,12 @@ defineScenes('empty reports', async ({phone, t, captureScene}) => {
 defineScenes('year report', async ({phone, t, dataset, captureScene}) => {
   await phone.launchApp({dataset, plan: 'pro'});
   await phone.pressButton(t('home.reports'));
-  await phone.pressButton(t('calendar.arrows.previous.year'));
+  await phone.pressButton(t('common.arrows.previous.year'));
   await captureScene('reports-last-year');
   await phone.pressButton(t('reports.showList'));
   await captureScene('reports-month-list');
   await phone.pressButton(t('reports.showChart'));
-  await phone.pressButton(t('calendar.arrows.next.year'));
+  await phone.pressButton(t('common.arrows.next.year'));
   await captureScene('reports');
   await scrollToHeading(phone, t('reports.byClient'));
   await captureScene('reports-clients');

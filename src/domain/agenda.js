@@ -1,6 +1,7 @@
 import {compareDates} from './dates';
 import {calculateAmountDue} from './estimates';
 import {hasReachedStatus, isActiveProject} from './projectStatus';
+import {hasSameElements} from './records';
 
 export const AGENDA_KINDS = ['delivery', 'invoice', 'payment', 'task'];
 
@@ -53,6 +54,26 @@ function createTaskItem(task, project) {
   };
 }
 
+// An edit changes one project's items. Rebuilding those of all projects is most of its cost on the calendar.
+const cachedItemsByProject = new WeakMap();
+
+function listProjectItems(project, tasks, issuedInvoice) {
+  const cached = cachedItemsByProject.get(project);
+  if (
+    cached &&
+    cached.issuedInvoice === issuedInvoice &&
+    hasSameElements(cached.tasks, tasks)
+  ) {
+    return cached.items;
+  }
+  const items = [
+    ...tasks.map(task => createTaskItem(task, project)),
+    ...listMilestoneItems(project, issuedInvoice),
+  ];
+  cachedItemsByProject.set(project, {tasks, issuedInvoice, items});
+  return items;
+}
+
 /**
  * Returns the unsorted items `{id, kind, date, isDone, amount, project, task}` of `projects`.
  * `date` is null for an undated item. Both lookups are Maps keyed by project id.
@@ -62,13 +83,13 @@ export function listAgendaItems(
   tasksByProjectId,
   issuedInvoicesByProjectId,
 ) {
-  return projects.flatMap(project => {
-    const tasks = tasksByProjectId.get(project.id) ?? [];
-    return [
-      ...tasks.map(task => createTaskItem(task, project)),
-      ...listMilestoneItems(project, issuedInvoicesByProjectId.get(project.id)),
-    ];
-  });
+  return projects.flatMap(project =>
+    listProjectItems(
+      project,
+      tasksByProjectId.get(project.id) ?? [],
+      issuedInvoicesByProjectId.get(project.id),
+    ),
+  );
 }
 
 /** Returns whether `item` still needs action. An unfinished task of a completed project does not. */

@@ -114,3 +114,11 @@ export function listRecordIds(batch) {
     records.map(record => record.id),
   );
 }
+
+/** Compares by reference, which is enough because records are immutable. */
+export function hasSameElements(firstArray, secondArray) {
+  return (
+    firstArray.length === secondArray.length &&
+    firstArray.every((element, index) => element === secondArray[index])
+  );
+}

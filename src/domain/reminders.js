@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import {shiftDate, toLocalNoon} from './dates';
 
 /** Android holds at most 50 pending notifications, and iOS 64. */
-export const MAX_REMINDER_COUNT = 50;
+const MAX_REMINDER_COUNT = 50;
 
 /** While a project is at `status`, each kind is due `dayCount` days after `dateField`, unless `setting` is off. */
 export const REMINDER_RULES = [

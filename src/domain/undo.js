@@ -18,12 +18,12 @@ export function buildUndoPatches(collections, batch, now) {
   );
 }
 
-/** Returns the batch that applies `undoPatches` to the current records in `collections`. */
+/** Returns the batch that applies `undoPatches` to the current records in `collections`, except those purged since. */
 export function buildUndoBatch(collections, undoPatches) {
   return mapValues(undoPatches, (patches, type) =>
-    patches.map(patch => ({
-      ...findRecord(collections[type], patch.id),
-      ...patch,
-    })),
+    patches.flatMap(patch => {
+      const record = findRecord(collections[type], patch.id);
+      return record.isPurged ? [] : {...record, ...patch};
+    }),
   );
 }

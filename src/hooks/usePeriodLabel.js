@@ -7,6 +7,6 @@ export function usePeriodLabel(period) {
   const {t} = useTranslation();
   const {formatMonth} = useFormatters();
   return getPeriodUnit(period) === 'year'
-    ? t('calendar.year', {year: period})
+    ? t('common.year', {year: period})
     : formatMonth(period);
 }

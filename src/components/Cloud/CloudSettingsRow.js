@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import {useTranslation} from 'react-i18next';
-import {ListRow, StatusChip} from '~components/Common';
+import {ProFeatureRow} from '~components/Subscription/ProFeatureRow';
 import {useFormatters} from '~hooks/useFormatters';
 import {useIsPro} from '~hooks/useIsPro';
 import {useCloudSettings, useSyncFailure} from '~hooks/useSync';
@@ -32,12 +32,11 @@ export function CloudSettingsRow() {
   }
 
   return (
-    <ListRow
+    <ProFeatureRow
       icon={hasFailed ? CloudAlert : Cloud}
       tone={hasFailed ? 'orange' : 'slate'}
       title={t('cloud.title')}
       subtitle={getSubtitle()}
-      trailing={isPro ? undefined : <StatusChip tone="orange" label="Pro" />}
       onPress={() => navigation.navigate('Cloud')}
     />
   );

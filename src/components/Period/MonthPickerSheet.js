@@ -70,7 +70,7 @@ export function MonthPickerSheet({
 
   return (
     <BottomSheet
-      title={t('calendar.chooseMonth')}
+      title={t('common.chooseMonth')}
       subtitle={subtitle}
       onClose={onClose}>
       <PeriodStepper period={year} onChange={setYear} />

@@ -18,7 +18,7 @@ export function PeriodArrow({direction, period, variant, onChange}) {
   return (
     <IconButton
       icon={icon}
-      label={t(`calendar.arrows.${direction}.${getPeriodUnit(period)}`)}
+      label={t(`common.arrows.${direction}.${getPeriodUnit(period)}`)}
       variant={variant}
       isDisabled={!isSupportedPeriod(adjacentPeriod)}
       onPress={() => onChange(adjacentPeriod)}

@@ -2,7 +2,7 @@ import {ListRow, StatusChip} from '~components/Common';
 import {useGatedNavigation} from '~hooks/useGatedNavigation';
 import {useIsPro} from '~hooks/useIsPro';
 
-/** A ListRow that opens `routeName`. For a free user it shows a Pro chip and opens the Paywall with `reason`. */
+/** A ListRow with a Pro chip for a free user. Without `onPress`, it opens `routeName`, or the Paywall with `reason`. */
 export function ProFeatureRow({reason, routeName, ...rowProps}) {
   const openGatedScreen = useGatedNavigation();
   const isPro = useIsPro();

@@ -1,12 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import {useTranslation} from 'react-i18next';
-import {
-  ActionButton,
-  EmptyView,
-  Screen,
-  ScreenHeader,
-  ScrollBody,
-} from '~components/Common';
+import {EmptyView, Screen, ScreenHeader, ScrollBody} from '~components/Common';
+import {SeeProButton} from '~components/Subscription/SeeProButton';
 import {useAutomaticCloudRefresh} from '~hooks/useCloudBackups';
 import {useIsPro} from '~hooks/useIsPro';
 import {AvailabilityBanner} from './components/AvailabilityBanner';
@@ -16,7 +11,7 @@ import {DeleteCloudDataCard} from './components/DeleteCloudDataCard';
 import {ReceiptNotices} from './components/ReceiptNotices';
 import {SyncSection} from './components/SyncSection';
 
-export function CloudScreen({navigation}) {
+export function CloudScreen() {
   const {t} = useTranslation();
   const isPro = useIsPro();
   useAutomaticCloudRefresh();
@@ -42,11 +37,7 @@ export function CloudScreen({navigation}) {
             icon={CloudUpload}
             title={t('cloud.lockedTitle')}
             message={t('cloud.lockedMessage')}>
-            <ActionButton
-              label={t('common.seePro')}
-              variant="accent"
-              onPress={() => navigation.navigate('Paywall', {reason: 'cloud'})}
-            />
+            <SeeProButton reason="cloud" />
           </EmptyView>
         )}
         <DeleteCloudDataCard />

@@ -4,7 +4,6 @@ import {StyleSheet} from 'react-native';
 import {Card, Columns} from '~components/Common';
 import {AmountField, DateField, FormScreen, TextField} from '~components/Form';
 import {LimitMeter} from '~components/Subscription/LimitMeter';
-import {useFeedback} from '~context/FeedbackContext';
 import {getMonth} from '~domain/dates';
 import {FREE_LIMITS} from '~domain/limits';
 import {useExpenseForm} from '~hooks/useExpenseForm';
@@ -26,25 +25,17 @@ function FullMonthMeter({form}) {
 /** Route parameters are `useExpenseForm`'s. */
 export function ExpenseFormScreen({route}) {
   const {t} = useTranslation();
-  const {showSnackbar} = useFeedback();
   const {form, expense, receiptPicker, saveValues, deleteWithUndo} =
     useExpenseForm(route.params ?? {});
   const isNew = expense === undefined;
-
-  async function saveExpense(values) {
-    const savedExpense = await saveValues(values);
-    if (savedExpense && isNew) {
-      showSnackbar({message: t('expenses.added')});
-    }
-    return savedExpense;
-  }
 
   return (
     <FormScreen
       form={form}
       title={t(isNew ? 'expenses.newTitle' : 'expenses.editTitle')}
       saveLabel={t('expenses.save')}
-      onSave={saveExpense}
+      savedMessage={isNew ? t('expenses.added') : undefined}
+      onSave={saveValues}
       deleteLabel={t('expenses.delete')}
       onDelete={isNew ? undefined : deleteWithUndo}>
       {isNew && <FullMonthMeter form={form} />}

@@ -1,18 +1,13 @@
 import Bell from 'lucide-react-native/icons/bell';
 import {useTranslation} from 'react-i18next';
-import {
-  ActionButton,
-  EmptyView,
-  Screen,
-  ScreenHeader,
-  ScrollBody,
-} from '~components/Common';
+import {EmptyView, Screen, ScreenHeader, ScrollBody} from '~components/Common';
+import {SeeProButton} from '~components/Subscription/SeeProButton';
 import {useReminderSettings} from '~hooks/useReminders';
 import {MainSwitchCard} from './components/MainSwitchCard';
 import {ReminderKinds} from './components/ReminderKinds';
 import {UpcomingReminders} from './components/UpcomingReminders';
 
-export function RemindersScreen({navigation}) {
+export function RemindersScreen() {
   const {t} = useTranslation();
   const {status} = useReminderSettings();
 
@@ -29,13 +24,7 @@ export function RemindersScreen({navigation}) {
             icon={Bell}
             title={t('reminders.lockedTitle')}
             message={t('reminders.lockedMessage')}>
-            <ActionButton
-              label={t('common.seePro')}
-              variant="accent"
-              onPress={() =>
-                navigation.navigate('Paywall', {reason: 'reminders'})
-              }
-            />
+            <SeeProButton reason="reminders" />
           </EmptyView>
         ) : (
           <>

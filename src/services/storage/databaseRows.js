@@ -2,7 +2,7 @@
 import chunk from 'lodash/chunk';
 import mapValues from 'lodash/mapValues';
 import range from 'lodash/range';
-import {FORMAT_VERSION} from '~domain/records';
+import {FORMAT_VERSION, hasSameElements} from '~domain/records';
 import {StorageReadError} from './StorageReadError';
 
 const MANIFEST_KEY = 'manifest';
@@ -48,13 +48,6 @@ function joinState({arrays, slices}) {
 
 function countChunks(array, arrayName) {
   return Math.ceil(array.length / CHUNK_SIZES[arrayName]);
-}
-
-function hasSameElements(firstArray, secondArray) {
-  return (
-    firstArray.length === secondArray.length &&
-    firstArray.every((element, index) => element === secondArray[index])
-  );
 }
 
 function buildChunkRows(arrayName, array, storedArray, uncertainKeys) {

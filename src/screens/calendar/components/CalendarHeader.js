@@ -35,7 +35,7 @@ function MonthButton({month, onPress}) {
   return (
     <Touchable
       aria-label={`${formatMonth(month)}, ${paymentsText}`}
-      accessibilityHint={t('calendar.chooseMonth')}
+      accessibilityHint={t('common.chooseMonth')}
       onPress={onPress}>
       <View style={styles.titleRow}>
         <AppText

@@ -5,13 +5,8 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
-import {
-  ActionButton,
-  EmptyView,
-  ListRow,
-  RowCard,
-  ScrollBody,
-} from '~components/Common';
+import {EmptyView, ListRow, RowCard, ScrollBody} from '~components/Common';
+import {SeeProButton} from '~components/Subscription/SeeProButton';
 import {ReportsHeader} from './ReportsHeader';
 
 const FEATURES = [
@@ -37,11 +32,7 @@ export function LockedReport() {
           icon={Lock}
           title={t('reports.locked.title')}
           message={t('reports.locked.message')}>
-          <ActionButton
-            label={t('common.seePro')}
-            variant="accent"
-            onPress={() => navigation.navigate('Paywall', {reason: 'reports'})}
-          />
+          <SeeProButton reason="reports" />
         </EmptyView>
         <RowCard>
           {FEATURES.map(({name, icon, tone}) => (

@@ -59,7 +59,7 @@ export function TaxReturnSummary({totals, year}) {
     <>
       <SectionHeading
         title={t('reports.taxReturn.title')}
-        detail={t('calendar.year', {year})}
+        detail={t('common.year', {year})}
       />
       <TaxFiguresCard
         title={t('reports.taxReturn.allClients')}

@@ -1,9 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ActionButton, AppText, Card, IconTile} from '~components/Common';
+import {SeeProButton} from '~components/Subscription/SeeProButton';
 import {useFeedback} from '~context/FeedbackContext';
 import {useServices} from '~context/ServicesContext';
 import {useBillingRequests} from '~hooks/useBilling';
@@ -33,7 +33,6 @@ function RestoreAction() {
 }
 
 export function SubscriptionCard() {
-  const navigation = useNavigation();
   const {t} = useTranslation();
   const {billing} = useServices();
   const openExternalLink = useExternalLink();
@@ -54,13 +53,7 @@ export function SubscriptionCard() {
         </View>
       </View>
       <AppText>{explanation}</AppText>
-      {!isPro && (
-        <ActionButton
-          variant="accent"
-          label={t('common.seePro')}
-          onPress={() => navigation.navigate('Paywall', {reason: 'upgrade'})}
-        />
-      )}
+      {!isPro && <SeeProButton reason="upgrade" />}
       {status !== 'free' && (
         <ActionButton
           variant={isPro ? 'primary' : 'outline'}
