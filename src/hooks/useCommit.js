@@ -3,6 +3,7 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {useFeedback} from '~context/FeedbackContext';
+import {listRecordIds} from '~domain/records';
 import {undoCommit} from '~redux/thunks/recordThunks';
 
 /**
@@ -23,7 +24,8 @@ export function useCommit() {
         navigation.navigate('Paywall', {reason: exceededLimit});
         return null;
       }
-      if (undoMessage) {
+      // A thunk writes nothing if a sync has made its action stale.
+      if (undoMessage && listRecordIds(batch).length > 0) {
         showSnackbar({
           message: undoMessage,
           actionLabel: t('common.undo'),
