@@ -77,3 +77,15 @@ test('a dragged task keeps its new position after a reload', async ({
 
   await expect(taskRows).toHaveText(['Shoot', 'Retouch', 'Layout']);
 });
+
+test('a confirmation message does not follow the user to the next screen', async ({
+  phone,
+}) => {
+  await phone.launchApp();
+  await addProjectWithNewClient(phone);
+  await phone.getText('Project added').waitFor();
+
+  await phone.openTab('Projects');
+
+  expect(await phone.getText('Project added').count()).toBe(0);
+});

@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {OverlayProvider} from '~components/Overlay/OverlayProvider';
 import {FeedbackContext} from '~context/FeedbackContext';
 import {createId} from '~services/createRecord';
@@ -56,13 +56,25 @@ export function FeedbackProvider({children}) {
 
   const [dialog] = dialogQueue;
 
+  // A message such as "Expense added" must not stay to describe the user's next action. An Undo stays.
+  function hideStaleMessage() {
+    setSnackbar(current => (current?.onAction ? current : null));
+    return false;
+  }
+
   return (
     <FeedbackContext value={feedback}>
       <OverlayProvider>
-        {children}
+        <View
+          style={styles.content}
+          onStartShouldSetResponderCapture={hideStaleMessage}>
+          {children}
+        </View>
         {snackbar && <Snackbar key={snackbar.id} {...snackbar} />}
         {dialog && <ConfirmDialog key={dialog.id} {...dialog} />}
       </OverlayProvider>
     </FeedbackContext>
   );
 }
+
+const styles = StyleSheet.create({content: {flex: 1}});

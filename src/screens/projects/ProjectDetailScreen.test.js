@@ -158,3 +158,20 @@ test('a project with a sent invoice cannot be deleted', async () => {
 
   expect(screen.getByText('Void the invoice first')).toBeOnTheScreen();
 });
+
+test('a late payment is marked beside its date', async () => {
+  await openProject({status: 'invoiced', paymentDueDate: '2027-01-10'});
+
+  expect(screen.getByRole('button', {name: /^Payment/})).toHaveTextContent(
+    /10 Jan5 days late/,
+  );
+});
+
+test("a completed project offers next month's copy in one tap", async () => {
+  await openProject({status: 'paid'});
+  await pressButton('Complete project');
+
+  await pressButton('Duplicate for next month');
+
+  expect(getStepper()).toHaveAccessibleName('Step 1 of 6: Ordered');
+});

@@ -5,16 +5,22 @@ import {AGENDA_APPEARANCE} from '~components/Agenda/agendaAppearance';
 import {AppText, Card, Columns, ToneDot, Touchable} from '~components/Common';
 import {DatePicker} from '~components/Form';
 import {PaymentDateSuggestion} from '~components/Projects/PaymentDateSuggestion';
-import {MILESTONES} from '~domain/agenda';
+import {isOverdueItem, listMilestoneItems, MILESTONES} from '~domain/agenda';
 import {hasReachedStatus} from '~domain/projectStatus';
 import {useFormatters} from '~hooks/useFormatters';
 import {useProjectSchedule} from '~hooks/useProjectSchedule';
+import {useToday} from '~hooks/useToday';
 import {HEIGHTS} from '~theme/metrics';
+import {describeDueDate} from '~translations/agendaText';
 
-function PlannedDate({kind, date, onChange}) {
-  const {t} = useTranslation();
+function PlannedDate({item, onChange}) {
+  const {t, i18n} = useTranslation();
   const {formatShortDate} = useFormatters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const today = useToday();
+  const {kind} = item;
+  const date = item.project[MILESTONES[kind].dateField];
+  const emptyColor = item.isDone ? 'secondaryText' : 'link';
 
   return (
     <Touchable onPress={() => setIsPickerOpen(true)} style={styles.date}>
@@ -24,9 +30,14 @@ function PlannedDate({kind, date, onChange}) {
           {t(`agenda.kinds.${kind}`)}
         </AppText>
       </View>
-      <AppText weight="semibold" color={date ? 'text' : 'link'}>
+      <AppText weight="semibold" color={date ? 'text' : emptyColor}>
         {date ? formatShortDate(date) : t('common.notSet')}
       </AppText>
+      {isOverdueItem(item, today) && (
+        <AppText variant="small" weight="semibold" color="danger">
+          {describeDueDate(item.date, today, i18n.language).label}
+        </AppText>
+      )}
       {isPickerOpen && (
         <DatePicker
           title={t(`projects.dateLabels.${kind}`)}
@@ -48,12 +59,11 @@ export function PlannedDatesCard({project}) {
   return (
     <Card style={styles.card}>
       <Columns minWidth={76} gap={6}>
-        {Object.entries(MILESTONES).map(([kind, {dateField}]) => (
+        {listMilestoneItems(project).map(item => (
           <PlannedDate
-            key={kind}
-            kind={kind}
-            date={project[dateField]}
-            onChange={date => moveMilestone(project, kind, date)}
+            key={item.kind}
+            item={item}
+            onChange={date => moveMilestone(project, item.kind, date)}
           />
         ))}
       </Columns>
@@ -72,6 +82,6 @@ export function PlannedDatesCard({project}) {
 
 const styles = StyleSheet.create({
   card: {gap: 8, paddingVertical: 12},
-  date: {justifyContent: 'center', minHeight: HEIGHTS.touchTarget},
+  date: {paddingTop: 2, minHeight: HEIGHTS.touchTarget},
   kind: {flexDirection: 'row', alignItems: 'center', gap: 4},
 });

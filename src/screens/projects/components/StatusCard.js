@@ -1,4 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Copy from 'lucide-react-native/icons/copy';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -10,6 +11,7 @@ import {
   STATUS_DATE_FIELDS,
 } from '~domain/projectStatus';
 import {usePressThrottle} from '~hooks/usePressThrottle';
+import {useProjectMenu} from '~hooks/useProjectMenu';
 import {useProjectSchedule} from '~hooks/useProjectSchedule';
 import {useToday} from '~hooks/useToday';
 import {StatusStepper} from './StatusStepper';
@@ -29,14 +31,12 @@ function StatusAge({date}) {
 export function StatusCard({project}) {
   const {t} = useTranslation();
   const {advanceStatus, revertStatus} = useProjectSchedule();
+  const {openDuplicate} = useProjectMenu(project);
   const throttlePress = usePressThrottle();
   const handleAdvance = throttlePress(() => advanceStatus(project));
   const handleRevert = throttlePress(() => revertStatus(project));
   const nextStatus = getNextStatus(project.status);
   const previousStatus = getPreviousStatus(project.status);
-  const revertLabel =
-    previousStatus &&
-    t('projects.revertTo', {status: t(`projects.statuses.${previousStatus}`)});
   const statusDate = project[STATUS_DATE_FIELDS[project.status]];
 
   return (
@@ -48,16 +48,18 @@ export function StatusCard({project}) {
         {statusDate && <StatusAge date={statusDate} />}
       </View>
       <StatusStepper status={project.status} />
-      {nextStatus ? (
-        <View style={styles.row}>
-          {previousStatus && (
-            <IconButton
-              icon={Undo2}
-              label={revertLabel}
-              variant="outline"
-              onPress={handleRevert}
-            />
-          )}
+      <View style={styles.row}>
+        {previousStatus && (
+          <IconButton
+            icon={Undo2}
+            label={t('projects.revertTo', {
+              status: t(`projects.statuses.${previousStatus}`),
+            })}
+            variant="outline"
+            onPress={handleRevert}
+          />
+        )}
+        {nextStatus ? (
           <ActionButton
             label={t(`projects.advanceTo.${nextStatus}`)}
             variant="accent"
@@ -65,15 +67,16 @@ export function StatusCard({project}) {
             onPress={handleAdvance}
             style={styles.flexible}
           />
-        </View>
-      ) : (
-        <ActionButton
-          label={revertLabel}
-          variant="outline"
-          icon={Undo2}
-          onPress={handleRevert}
-        />
-      )}
+        ) : (
+          <ActionButton
+            label={t('projects.duplicate')}
+            variant="outline"
+            icon={Copy}
+            onPress={throttlePress(openDuplicate)}
+            style={styles.flexible}
+          />
+        )}
+      </View>
     </Card>
   );
 }
