@@ -2,6 +2,7 @@ import {compareDates} from './dates';
 import {calculateAmountDue} from './estimates';
 import {hasReachedStatus, isActiveProject} from './projectStatus';
 import {hasSameElements} from './records';
+import {sortTasks} from './taskOrder';
 
 export const AGENDA_KINDS = ['delivery', 'invoice', 'payment', 'task'];
 
@@ -67,7 +68,7 @@ function listProjectItems(project, tasks, issuedInvoice) {
     return cached.items;
   }
   const items = [
-    ...tasks.map(task => createTaskItem(task, project)),
+    ...sortTasks(tasks).map(task => createTaskItem(task, project)),
     ...listMilestoneItems(project, issuedInvoice),
   ];
   cachedItemsByProject.set(project, {tasks, issuedInvoice, items});

@@ -1,3 +1,7 @@
+export function sortTasks(tasks) {
+  return [...tasks].sort((first, second) => first.sortOrder - second.sortOrder);
+}
+
 /** Returns the `sortOrder` that puts a new task after `orderedTasks`. */
 export function getNextSortOrder(orderedTasks) {
   return (orderedTasks.at(-1)?.sortOrder ?? -1) + 1;

@@ -3,6 +3,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {isIssuedInvoice} from '~domain/estimates';
 import {isActiveProject} from '~domain/projectStatus';
 import {indexById, isLiveRecord} from '~domain/records';
+import {sortTasks} from '~domain/taskOrder';
 
 const NO_RECORDS = [];
 
@@ -51,17 +52,20 @@ export const selectActiveProjects = createSelector([selectProjects], projects =>
   projects.filter(isActiveProject),
 );
 
-/** Returns a Map from project id to that project's tasks, in checklist order. */
-export const selectTasksByProjectId = createSelector([selectTasks], tasks => {
-  const groups = groupByProjectId(tasks);
-  groups.forEach(group =>
-    group.sort((first, second) => first.sortOrder - second.sortOrder),
-  );
-  return groups;
-});
+/** Returns a Map from project id to that project's unsorted tasks. */
+export const selectTasksByProjectId = createSelector(
+  [selectTasks],
+  groupByProjectId,
+);
 
-export const selectProjectTasks = (state, projectId) =>
-  selectTasksByProjectId(state).get(projectId) ?? NO_RECORDS;
+/** Takes `(state, projectId)` and returns that project's tasks in checklist order. */
+export const selectProjectTasks = createSelector(
+  [
+    (state, projectId) =>
+      selectTasksByProjectId(state).get(projectId) ?? NO_RECORDS,
+  ],
+  sortTasks,
+);
 
 const selectDocumentsByProjectId = createSelector(
   [selectDocuments],

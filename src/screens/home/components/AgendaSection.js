@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {shallowEqual} from 'react-redux';
 import {AGENDA_APPEARANCE} from '~components/Agenda/agendaAppearance';
 import {DueDateLabel} from '~components/Agenda/DueDateLabel';
 import {EmptyView, ListRow, RowCard, SectionHeading} from '~components/Common';
@@ -12,24 +11,21 @@ import {getAgendaItemTitle} from '~translations/agendaText';
 
 const MAX_ITEM_COUNT = 10;
 
-const AgendaRow = memo(
-  function AgendaRowView({item}) {
-    const navigation = useNavigation();
-    const {t} = useTranslation();
-    return (
-      <ListRow
-        {...AGENDA_APPEARANCE[item.kind]}
-        title={getAgendaItemTitle(item, t)}
-        subtitle={item.project.title}
-        trailing={<DueDateLabel date={item.date} />}
-        onPress={() =>
-          navigation.navigate('ProjectDetail', {projectId: item.project.id})
-        }
-      />
-    );
-  },
-  (previousProps, props) => shallowEqual(previousProps.item, props.item),
-);
+const AgendaRow = memo(function AgendaRowView({item}) {
+  const navigation = useNavigation();
+  const {t} = useTranslation();
+  return (
+    <ListRow
+      {...AGENDA_APPEARANCE[item.kind]}
+      title={getAgendaItemTitle(item, t)}
+      subtitle={item.project.title}
+      trailing={<DueDateLabel date={item.date} />}
+      onPress={() =>
+        navigation.navigate('ProjectDetail', {projectId: item.project.id})
+      }
+    />
+  );
+});
 
 export function AgendaSection() {
   const navigation = useNavigation();
