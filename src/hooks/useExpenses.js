@@ -1,6 +1,7 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
+import {searchItems} from '~domain/search';
 import {
   selectExpenseTotalsByMonth,
   selectListMonth,
@@ -14,7 +15,7 @@ import {
   setListCategory,
   setListMonth,
 } from '~redux/slices/expensesSlice';
-import {createExpenseSearch} from '~translations/expenseSearch';
+import {createExpenseIndexer} from '~translations/expenseSearch';
 
 export function useMonthExpenseCount(month) {
   return useSelector(state => selectMonthExpenses(state, month).length);
@@ -34,13 +35,19 @@ export function useProjectExpenses(projectId) {
 function useExpenseSearch(expenses, query) {
   const {t} = useTranslation();
   const projectsById = useSelector(selectProjectsById);
-  const searchExpenses = useMemo(
-    () => createExpenseSearch(projectsById, t),
+  const indexExpenses = useMemo(
+    () => createExpenseIndexer(projectsById, t),
     [projectsById, t],
   );
+  // Indexing gets its own frame, between the opening of the search and the first keystroke.
+  const needsIndex = useDeferredValue(query !== null) || Boolean(query);
+  const searchIndex = useMemo(
+    () => (needsIndex ? indexExpenses(expenses) : null),
+    [needsIndex, indexExpenses, expenses],
+  );
   return useMemo(
-    () => (query ? searchExpenses(expenses, query) : expenses),
-    [searchExpenses, expenses, query],
+    () => (query ? searchItems(searchIndex, query) : expenses),
+    [searchIndex, expenses, query],
   );
 }
 

@@ -1,11 +1,11 @@
 import {EXPENSE_CATEGORIES} from '~domain/schemas/expense';
-import {normalizeSearchText, searchItems} from '~domain/search';
+import {normalizeSearchText} from '~domain/search';
 
 /**
- * Returns `searchExpenses(expenses, query)`, which matches the memo, category, project and amount.
+ * Returns `indexExpenses(expenses)`, which gives the `searchItems` index of memo, category, project and amount.
  * It indexes each expense once, so an edit during a search does not index thousands of them again.
  */
-export function createExpenseSearch(projectsById, t) {
+export function createExpenseIndexer(projectsById, t) {
   const categoryLabels = Object.fromEntries(
     EXPENSE_CATEGORIES.map(category => [
       category,
@@ -26,5 +26,5 @@ export function createExpenseSearch(projectsById, t) {
     return entriesByExpense.get(expense);
   }
 
-  return (expenses, query) => searchItems(expenses.map(getIndexEntry), query);
+  return expenses => expenses.map(getIndexEntry);
 }
