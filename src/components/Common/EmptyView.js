@@ -9,7 +9,7 @@ import {Illustration} from './Illustration';
 export function EmptyView({icon, title, message, children}) {
   return (
     <Card style={styles.card}>
-      <Illustration icon={icon} />
+      {icon && <Illustration icon={icon} />}
       <View style={styles.texts}>
         <AppText variant="section" align="center" role="heading">
           {title}

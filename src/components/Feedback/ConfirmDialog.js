@@ -46,7 +46,7 @@ export function ConfirmDialog({
           ))}
           <ActionButton
             label={cancelLabel ?? t('common.cancel')}
-            variant="plain"
+            variant={actions.length > 0 ? 'plain' : 'primary'}
             onPress={cancelDialog}
           />
         </View>

@@ -94,7 +94,7 @@ export function BackupSection() {
           />
         </RowCard>
       )}
-      {backups?.length === 0 && (
+      {backups?.length === 0 && !hasFailed && (
         <EmptyView
           icon={CloudUpload}
           title={t('cloud.emptyTitle')}
