@@ -22,12 +22,12 @@ export function PaymentDateSuggestion({project, minDate = MIN_DATE, onAccept}) {
   }
 
   const message = (
-    <>
+    <AppText variant="caption" tone="blue">
       <AppText variant="caption" weight="bold" tone="blue">
         {formatShortDate(suggestedDate)}
       </AppText>
       {` · ${describePaymentTerms(client, t)}`}
-    </>
+    </AppText>
   );
   return (
     <NoticeBanner

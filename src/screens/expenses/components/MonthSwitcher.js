@@ -1,12 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {MonthPickerSheet} from '~components/Period/MonthPickerSheet';
 import {PeriodSwitcher} from '~components/Period/PeriodSwitcher';
 import {useExpenseTotalsByMonth} from '~hooks/useExpenses';
 import {useFormatters} from '~hooks/useFormatters';
 
 function MonthSheet(sheetProps) {
-  const {t} = useTranslation();
   const totalsByMonth = useExpenseTotalsByMonth();
   return (
     <MonthPickerSheet
@@ -19,7 +17,6 @@ function MonthSheet(sheetProps) {
 
 /** Steps through the months. A press on `month` itself shows a year of months with their totals. */
 export function MonthSwitcher({month, total, onChange}) {
-  const {t} = useTranslation();
   const {formatMonth} = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
