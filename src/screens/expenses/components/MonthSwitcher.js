@@ -1,10 +1,12 @@
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {MonthPickerSheet} from '~components/Period/MonthPickerSheet';
 import {PeriodSwitcher} from '~components/Period/PeriodSwitcher';
 import {useExpenseTotalsByMonth} from '~hooks/useExpenses';
 import {useFormatters} from '~hooks/useFormatters';
 
 function MonthSheet(sheetProps) {
+  const {t} = useTranslation();
   const totalsByMonth = useExpenseTotalsByMonth();
   return (
     <MonthPickerSheet
