@@ -69,7 +69,7 @@ const useStyles = createStylesHook(palette => ({
     alignItems: 'center',
     paddingHorizontal: 20,
     paddingTop: 24,
-    paddingBottom: 12,
+    paddingBottom: 20,
   },
   title: {marginTop: 14, marginBottom: 6},
   actions: {alignSelf: 'stretch', gap: 8, marginTop: 20},
